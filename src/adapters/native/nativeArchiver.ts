@@ -1,0 +1,35 @@
+import { BEST_SPEED, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import type { ArchiveOptions, Archiver } from '../Archiver';
+import { nativeFileStore } from './nativeFileStore';
+
+async function runWithProgress(
+  operation: () => Promise<unknown>,
+  onProgress: ArchiveOptions['onProgress'],
+): Promise<void> {
+  const subscription = subscribe(({ progress }) => onProgress?.(progress));
+  try {
+    await operation();
+  } finally {
+    subscription.remove();
+  }
+}
+
+export const nativeArchiver: Archiver = {
+  async createArchive(sourceDirectory, archivePath, { onProgress, signal } = {}) {
+    // Android appends to an existing archive.
+    await nativeFileStore.deletePath(archivePath);
+    // An archive is mostly JPEG data, which a higher level does not shrink.
+    const options = { compressionLevel: BEST_SPEED, signal };
+    await runWithProgress(() => zip(sourceDirectory, archivePath, options), onProgress);
+  },
+
+  async listEntries(archivePath) {
+    const entries = await listContents(archivePath);
+    return entries.map(({ path, size, isDirectory }) => ({ path, byteCount: size, isDirectory }));
+  },
+
+  async extractEntries(archivePath, entryPaths, outputDirectory, { onProgress, signal } = {}) {
+    const options = { entries: entryPaths, signal };
+    await runWithProgress(() => unzip(archivePath, outputDirectory, options), onProgress);
+  },
+};

@@ -1,0 +1,6 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from '../Haptics';
+
+export const nativeHaptics: Haptics = {
+  triggerLightImpact: () => trigger('impactLight'),
+};
