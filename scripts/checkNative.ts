@@ -1,0 +1,26 @@
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { checkAutolinking } from './native/checkAutolinking';
+import { checkCodegen } from './native/checkCodegen';
+import { checkReleaseBundle } from './native/checkReleaseBundle';
+import { PLATFORMS } from './native/platforms';
+import { PROJECT_DIRECTORY } from './native/runCommand';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/native');
+
+/** Runs the build steps that need no platform SDK. Each check returns a summary or throws. */
+async function checkNative(): Promise<void> {
+  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+
+  console.log(await checkAutolinking());
+  console.log(await checkCodegen(path.join(OUTPUT_DIRECTORY, 'codegen')));
+  for (const platform of PLATFORMS) {
+    console.log(await checkReleaseBundle(platform, OUTPUT_DIRECTORY));
+  }
+}
+
+checkNative().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});
