@@ -1,5 +1,5 @@
 <resources>
-    <!-- From the dark palette in src/theme/colors.json. -->
+    <!-- From the dark palette in src/theme/palettes.json. -->
     <color name="gable_background">#101512</color>
     <color name="gable_surface">#1A211D</color>
     <color name="gable_primary">#86CFAA</color>
