@@ -33,3 +33,8 @@ export function findProofOfPurchase(photos: Photo[]): Photo | undefined {
     photos.find(photo => photo.role === 'receipt') ?? photos.find(photo => photo.role === 'invoice')
   );
 }
+
+/** Formats the accessible name of one of `photos`, such as "Receipt photo, 2 of 3". */
+export function formatPhotoLabel(photo: Photo, photos: Photo[]): string {
+  return `${PHOTO_ROLE_LABELS[photo.role]} photo, ${photos.indexOf(photo) + 1} of ${photos.length}`;
+}

@@ -1,0 +1,8 @@
+export const PAGE_SIZE = 30;
+
+export interface PageRange {
+  offset: number;
+  limit: number;
+}
+
+export const FIRST_PAGE: PageRange = { offset: 0, limit: PAGE_SIZE };
