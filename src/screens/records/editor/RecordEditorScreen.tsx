@@ -1,0 +1,79 @@
+import { useFormContext } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/Button';
+import { FormLayout } from '../../../components/fields/FormLayout';
+import { InlineAlert } from '../../../components/InlineAlert';
+import { NavigationBar } from '../../../components/NavigationBar';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { useCanEdit } from '../../../contexts/EntitlementContext';
+import { getUserMessage } from '../../../domain/errors';
+import type { RecordFormValues } from '../../../domain/recordForm';
+import { useSaveRecord } from '../../../hooks/useRecordMutations';
+import { useSingleSubmit } from '../../../hooks/useWriteMutation';
+import type { DraftScreenProps } from '../../../navigation/types';
+import { useDraft } from '../../capture/DraftContext';
+import { ReadOnlyBanner } from '../../plans/ReadOnlyBanner';
+import { ContractorFields } from './ContractorFields';
+import { EditorPhotos } from './EditorPhotos';
+import { MainFields } from './MainFields';
+import { RecordTextField } from './RecordFormFields';
+import { TagsField } from './TagsField';
+import { WarrantyFields } from './WarrantyFields';
+
+function SaveButton() {
+  const { handleSubmit } = useFormContext<RecordFormValues>();
+  const { getDraft, completeDraft } = useDraft();
+  const mutation = useSaveRecord();
+  const submitOnce = useSingleSubmit(mutation);
+
+  const saveDraft = handleSubmit(() => {
+    Keyboard.dismiss();
+    submitOnce(getDraft(), completeDraft);
+  });
+
+  return (
+    <>
+      {mutation.isError && (
+        <InlineAlert
+          tone="danger"
+          title="Couldn’t save"
+          message={getUserMessage(
+            mutation.error,
+            'Everything you entered is still here. Try again.',
+          )}
+        />
+      )}
+      <Button label="Save" isLoading={mutation.isPending} onPress={() => void saveDraft()} />
+    </>
+  );
+}
+
+export function RecordEditorScreen({ navigation }: DraftScreenProps<'RecordEditor'>) {
+  const canEdit = useCanEdit();
+  const { isNewRecord, origin, closeDraft } = useDraft();
+  const newRecordTitle = origin.type === 'serviceEntry' ? 'New service entry' : 'New record';
+  return (
+    <Screen>
+      <NavigationBar
+        title={isNewRecord ? newRecordTitle : 'Edit record'}
+        leadingButton="close"
+        onLeadingPress={closeDraft}
+      />
+      <FormLayout footer={canEdit ? <SaveButton /> : <ReadOnlyBanner />}>
+        <EditorPhotos onViewPhoto={photoId => navigation.navigate('DraftPhotos', { photoId })} />
+        <MainFields />
+        <Section title="Warranty">
+          <WarrantyFields />
+        </Section>
+        <Section title="Contractor">
+          <ContractorFields />
+        </Section>
+        <Section title="Tags and notes">
+          <TagsField />
+          <RecordTextField name="notes" label="Notes" multiline scrollEnabled={false} />
+        </Section>
+      </FormLayout>
+    </Screen>
+  );
+}
