@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   'nativewind',
   'react-error-boundary',
   'standard-navigation',
+  'stemmer',
   'uuid',
 ];
 

@@ -4,10 +4,19 @@ import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSettings } from '../hooks/useSettings';
 import { DraftRecoverySheet } from '../screens/capture/DraftRecoverySheet';
+import { SomethingBrokeScreen } from '../screens/home/SomethingBrokeScreen';
+import { TaskDetailScreen } from '../screens/maintenance/TaskDetailScreen';
+import { TaskEditorScreen } from '../screens/maintenance/TaskEditorScreen';
 import { RecordPhotosScreen } from '../screens/photos/RecordPhotosScreen';
 import { FirstLaunchScreen } from '../screens/plans/FirstLaunchScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { RecordDetailScreen } from '../screens/records/detail/RecordDetailScreen';
+import { ReminderCoordinator } from '../screens/reminders/ReminderCoordinator';
+import { CategoriesScreen } from '../screens/settings/CategoriesScreen';
+import { ExportScreen } from '../screens/settings/ExportScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { RestoreScreen } from '../screens/settings/RestoreScreen';
+import { TermsScreen } from '../screens/settings/TermsScreen';
 import { useColors } from '../theme/colors';
 import { DraftNavigator } from './DraftNavigator';
 import { PHOTO_VIEWER_OPTIONS, STACK_OPTIONS } from './screenOptions';
@@ -42,9 +51,18 @@ export function RootNavigator() {
           component={RecordPhotosScreen}
           options={PHOTO_VIEWER_OPTIONS}
         />
+        <Stack.Screen name="SomethingBroke" component={SomethingBrokeScreen} />
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />
+        <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
       </Stack.Navigator>
       <DraftRecoverySheet />
+      <ReminderCoordinator />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CategoryType } from '../domain/category';
 import type { PhotoSource } from '../domain/photo';
 import type { DraftOrigin } from '../domain/recordDraft';
 
@@ -19,7 +20,16 @@ export type RootRoutes = {
   /** `emphasis: 'warranty'` puts the coverage and the receipt first. */
   RecordDetail: { recordId: string; emphasis?: 'warranty' };
   RecordPhotos: { recordId: string; photoId: string };
+  SomethingBroke: undefined;
+  TaskDetail: { taskId: string };
+  /** `recordId` and `templateId` prefill a new task. */
+  TaskEditor: { taskId?: string; recordId?: string; templateId?: string };
   Plans: undefined;
+  Categories: { type: CategoryType };
+  Export: undefined;
+  Restore: undefined;
+  Privacy: undefined;
+  Terms: undefined;
 };
 
 /** The screens that share one draft. */
@@ -27,6 +37,7 @@ export type DraftRoutes = {
   Capture: { source?: PhotoSource };
   PhotoReview: undefined;
   RecordEditor: undefined;
+  PhotoReading: { photoId: string };
   DraftPhotos: { photoId: string };
 };
 

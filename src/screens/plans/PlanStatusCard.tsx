@@ -1,0 +1,3 @@
+export function PlanStatusCard() {
+  return null;
+}
