@@ -8,9 +8,9 @@ import { name as appName } from '../app.json';
 import type { Adapters } from '../src/adapters/Adapters';
 import type { Billing } from '../src/adapters/Billing';
 import { createNativeAdapters } from '../src/adapters/native/createNativeAdapters';
-import type { Entitlement } from '../src/domain/entitlement';
+import { NO_ENTITLEMENT, type Entitlement } from '../src/domain/entitlement';
 import { PhoneRoot } from '../src/PhoneRoot';
-import { createFakeBilling, NO_ENTITLEMENT } from './adapters/fakeBilling';
+import { createFakeBilling } from './adapters/fakeBilling';
 
 const READING_SERVER_PORT = 8787;
 

@@ -1,15 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import type { Billing } from '../../src/adapters/Billing';
 import type { Clock } from '../../src/adapters/Clock';
-import type {
-  Entitlement,
-  EntitlementStatus,
-  Product,
-  ProductId,
+import {
+  NO_ENTITLEMENT,
+  type Entitlement,
+  type EntitlementStatus,
+  type Product,
+  type ProductId,
 } from '../../src/domain/entitlement';
 import { createListenerSet } from './listenerSet';
-
-export const NO_ENTITLEMENT: Entitlement = { status: 'none', productId: null, expiresAt: null };
 
 const TRIAL_DAY_COUNT = 7;
 const REMAINING_DAY_COUNTS = { trial: TRIAL_DAY_COUNT, active: 30, expired: -10 };
@@ -26,8 +25,14 @@ export function createEntitlement(
   productId: ProductId = 'gable.annual',
 ): Entitlement {
   if (status === 'none') return NO_ENTITLEMENT;
-  if (status === 'lifetime') return { status, productId: 'gable.lifetime', expiresAt: null };
-  return { status, productId, expiresAt: addDays(now, REMAINING_DAY_COUNTS[status]).toISOString() };
+  if (status === 'lifetime') return { ...NO_ENTITLEMENT, status, productId: 'gable.lifetime' };
+  return {
+    status,
+    productId,
+    expiresAt: addDays(now, REMAINING_DAY_COUNTS[status]).toISOString(),
+    isExpirationEstimated: false,
+    willRenew: status !== 'expired',
+  };
 }
 
 export interface FakeBilling extends Billing {

@@ -20,7 +20,19 @@ export interface Entitlement {
   productId: ProductId | null;
   /** An ISO 8601 timestamp. */
   expiresAt: string | null;
+  /** True when `expiresAt` is not a billing date from the store, so it must not be shown as one. */
+  isExpirationEstimated: boolean;
+  /** True while a subscription is set to renew, which it can be alongside Lifetime. */
+  willRenew: boolean;
 }
+
+export const NO_ENTITLEMENT: Entitlement = {
+  status: 'none',
+  productId: null,
+  expiresAt: null,
+  isExpirationEstimated: false,
+  willRenew: false,
+};
 
 export interface CachedEntitlement extends Entitlement {
   /** An ISO 8601 timestamp of the last verification by the store. */
