@@ -9,6 +9,10 @@ export interface Category {
   name: string;
 }
 
+export interface CategoryUsage extends Category {
+  recordCount: number;
+}
+
 export const MAX_CATEGORY_NAME_LENGTH = 60;
 
 export const categoryNameSchema = z

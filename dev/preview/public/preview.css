@@ -49,6 +49,24 @@ body {
 #app :is(input, textarea) {
   outline: none;
 }
+/* react-native-web draws a Material 1 switch with a teal thumb. These rules give it the iOS shape. */
+#app div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+#app div:has(> input[role='switch']) > div:first-of-type {
+  height: 100%;
+  border-radius: 16px !important;
+}
+#app div:has(+ input[role='switch']) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  background: var(--color-paper) !important;
+}
+#app div:has(+ input[role='switch']:checked) {
+  margin-left: -29px !important;
+}
 #splash {
   position: absolute;
   inset: 0;

@@ -14,6 +14,9 @@ interface NameFormProps {
   initialName?: string;
   /** Offered as chips, filtered by the typed text. */
   suggestedNames?: string[];
+  isPending?: boolean;
+  /** Why a submitted name was not saved. Shown while the field still holds that name. */
+  rejection?: { name: string; message: string } | null;
   /** Receives a validated, normalized name. */
   onSubmit: (name: string) => void;
 }
@@ -23,11 +26,15 @@ function NameForm({
   submitLabel,
   initialName = '',
   suggestedNames = [],
+  isPending,
+  rejection,
   onSubmit,
 }: NameFormProps) {
   const [name, setName] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const result = categoryNameSchema.safeParse(name);
+  const validationMessage = hasSubmitted ? result.error?.issues[0]?.message : undefined;
+  const rejectionMessage = rejection?.name === result.data ? rejection?.message : undefined;
   const matchingNames = suggestedNames
     .filter(suggestion => getSortKey(suggestion).includes(getSortKey(name)))
     .slice(0, MAX_SUGGESTION_COUNT);
@@ -47,7 +54,7 @@ function NameForm({
         onChangeText={setName}
         onSubmitEditing={submitName}
         returnKeyType="done"
-        error={hasSubmitted ? result.error?.issues[0]?.message : undefined}
+        error={validationMessage ?? rejectionMessage}
       />
       {matchingNames.length > 0 && (
         <ChipGroup>
@@ -56,7 +63,7 @@ function NameForm({
           ))}
         </ChipGroup>
       )}
-      <Button label={submitLabel} onPress={submitName} />
+      <Button label={submitLabel} isLoading={isPending} onPress={submitName} />
     </>
   );
 }
