@@ -6,6 +6,7 @@ import { createEmptyFormValues } from '../../src/domain/recordForm';
 import { stagePhotos } from '../../src/services/capture/stagePhotos';
 import { saveRecord } from '../../src/services/records/saveRecord';
 import { createSampleRecords } from './sampleRecords';
+import { loadSampleTasks } from './sampleTasks';
 
 /** Saves the sample household through the app's services. `renderImage` returns a temporary path. */
 export async function loadSampleHousehold(
@@ -33,4 +34,5 @@ export async function loadSampleHousehold(
       await saveRecord(dependencies, { id: draftId, recordId: null, values, photos }),
     );
   }
+  await loadSampleTasks(dependencies, recordIdsByTitle, today);
 }
