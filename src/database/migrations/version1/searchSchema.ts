@@ -1,5 +1,12 @@
+// Each table's rowid is `records.row_id`. The app normalizes the text, so the tokenizers only split it.
 export const searchSchema = [
   `CREATE VIRTUAL TABLE record_search USING fts5 (
-    primary_text, secondary_text, tokenize = 'unicode61 remove_diacritics 2'
+    title, product, details, tokenize = 'ascii', prefix = '1 2', columnsize = 0
+  )`,
+  `CREATE VIRTUAL TABLE record_search_stems USING fts5 (
+    title, product, details, tokenize = 'porter ascii', columnsize = 0
+  )`,
+  `CREATE VIRTUAL TABLE record_search_identifiers USING fts5 (
+    title, product, details, tokenize = 'trigram', columnsize = 0
   )`,
 ];
