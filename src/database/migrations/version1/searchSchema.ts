@@ -9,4 +9,5 @@ export const searchSchema = [
   `CREATE VIRTUAL TABLE record_search_identifiers USING fts5 (
     title, product, details, tokenize = 'trigram', columnsize = 0
   )`,
+  'CREATE VIRTUAL TABLE record_search_terms USING fts5vocab (record_search, row)',
 ];
