@@ -2,9 +2,29 @@ import { unzipSync, zipSync } from 'fflate';
 import type { ArchiveEntry, Archiver } from '../../src/adapters/Archiver';
 import { getParentPath, type Bytes, type MemoryFileStore } from './memoryFileStore';
 
-/** Reads and writes real zip files in `fileStore`. */
+function normalizeSeparators(path: string): string {
+  return path.replaceAll('\\', '/');
+}
+
+function isSelected(entryPath: string, selectedPaths: string[]): boolean {
+  return selectedPaths.some(selectedPath =>
+    `${normalizeSeparators(entryPath)}/`.startsWith(`${normalizeSeparators(selectedPath)}/`),
+  );
+}
+
+function isDirectoryPath(entryPath: string): boolean {
+  return normalizeSeparators(entryPath).endsWith('/');
+}
+
+function getExtractedPath(outputDirectory: string, entryPath: string): string {
+  return `${outputDirectory}/${normalizeSeparators(entryPath)}`;
+}
+
+/** Reads and writes real zip files in `fileStore`. It ignores checksums and encryption flags. */
 export function createMemoryArchiver(fileStore: MemoryFileStore): Archiver {
   return {
+    getExtractedPath,
+
     async createArchive(sourceDirectory, archivePath, { onProgress, signal } = {}) {
       signal?.throwIfAborted();
       const files: Record<string, Bytes> = {};
@@ -20,7 +40,12 @@ export function createMemoryArchiver(fileStore: MemoryFileStore): Archiver {
       const entries: ArchiveEntry[] = [];
       unzipSync(fileStore.readBytes(archivePath), {
         filter({ name, originalSize }) {
-          entries.push({ path: name, byteCount: originalSize, isDirectory: name.endsWith('/') });
+          entries.push({
+            path: name,
+            byteCount: originalSize,
+            isDirectory: isDirectoryPath(name),
+            isEncrypted: false,
+          });
           return false;
         },
       });
@@ -28,13 +53,14 @@ export function createMemoryArchiver(fileStore: MemoryFileStore): Archiver {
     },
 
     async extractEntries(archivePath, entryPaths, outputDirectory, { onProgress, signal } = {}) {
-      const selectedPaths = new Set(entryPaths);
       const files = unzipSync(fileStore.readBytes(archivePath), {
-        filter: ({ name }) => selectedPaths.has(name),
+        filter: ({ name }) => !isDirectoryPath(name) && isSelected(name, entryPaths),
       });
+      if (Object.keys(files).length === 0)
+        throw new Error(`No entry matches entryPaths ${entryPaths.join(', ')}`);
       for (const [name, bytes] of Object.entries(files)) {
         signal?.throwIfAborted();
-        const path = `${outputDirectory}/${name}`;
+        const path = getExtractedPath(outputDirectory, name);
         await fileStore.createDirectory(getParentPath(path));
         fileStore.writeBytes(path, bytes);
       }

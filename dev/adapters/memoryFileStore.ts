@@ -81,6 +81,12 @@ export function createMemoryFileStore({
     exists: async path => entries.has(path),
     createDirectory: async path => createDirectory(path),
     listDirectory: async path => listChildPaths(path).map(child => child.slice(path.length + 1)),
+    getFileSizes: async directory =>
+      new Map(
+        listChildPaths(directory)
+          .filter(path => entries.get(path))
+          .map(path => [path.slice(directory.length + 1), readBytes(path).length]),
+      ),
     copyFile: async (sourcePath, destinationPath) =>
       writeBytes(destinationPath, readBytes(sourcePath)),
     async moveFile(sourcePath, destinationPath) {

@@ -4,9 +4,10 @@ export interface ArchiveEntry {
   /** The uncompressed size that the archive declares. */
   byteCount: number;
   isDirectory: boolean;
+  isEncrypted: boolean;
 }
 
-export interface ArchiveOptions {
+export interface ProgressOptions {
   /** `fraction` is from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
@@ -18,15 +19,20 @@ export interface Archiver {
   createArchive(
     sourceDirectory: string,
     archivePath: string,
-    options?: ArchiveOptions,
+    options?: ProgressOptions,
   ): Promise<void>;
   /** Rejects when `archivePath` is not a complete zip file. */
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
-  /** Extracts only `entryPaths`, which must not be empty. */
+  /**
+   * Extracts `entryPaths` and verifies their checksums. A directory's path selects its contents.
+   * Pass few paths, because each entry is compared with each of them. Rejects if nothing matches.
+   */
   extractEntries(
     archivePath: string,
     entryPaths: string[],
     outputDirectory: string,
-    options?: ArchiveOptions,
+    options?: ProgressOptions,
   ): Promise<void>;
+  /** Returns the path to which `extractEntries` writes the entry with `entryPath`. */
+  getExtractedPath(outputDirectory: string, entryPath: string): string;
 }

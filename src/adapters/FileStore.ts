@@ -11,6 +11,8 @@ export interface FileStore {
   createDirectory(path: string): Promise<void>;
   /** Returns entry names, or an empty array when `path` does not exist. */
   listDirectory(path: string): Promise<string[]>;
+  /** Maps the name of each file in `directory` to its byte count. Empty when it does not exist. */
+  getFileSizes(directory: string): Promise<Map<string, number>>;
   /** Replaces an existing `destinationPath`. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Replaces an existing `destinationPath`. */

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 import { nativeArchiver } from './nativeArchiver';
@@ -53,7 +54,7 @@ it('lists entries with their uncompressed size', async () => {
     ]);
 
   expect(await nativeArchiver.listEntries('/export.zip')).toEqual([
-    { path: 'data.json', byteCount: 900, isDirectory: false },
+    { path: 'data.json', byteCount: 900, isDirectory: false, isEncrypted: false },
   ]);
 });
 
@@ -63,4 +64,13 @@ it('passes the entry allowlist and the abort signal to the extraction', async ()
   await nativeArchiver.extractEntries('/export.zip', ['data.json'], '/restore', { signal });
 
   expect(unzip).toHaveBeenCalledWith('/export.zip', '/restore', { entries: ['data.json'], signal });
+});
+
+it.each([
+  ['ios', '/restore/photos\\label.jpg'],
+  ['android', '/restore/photos/label.jpg'],
+])('locates an entry with a backslash where %s extracts it', (platform, expectedPath) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(nativeArchiver.getExtractedPath('/restore', 'photos\\label.jpg')).toBe(expectedPath);
 });

@@ -1,10 +1,11 @@
+import { Platform } from 'react-native';
 import { BEST_SPEED, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
-import type { ArchiveOptions, Archiver } from '../Archiver';
+import type { Archiver, ProgressOptions } from '../Archiver';
 import { nativeFileStore } from './nativeFileStore';
 
 async function runWithProgress(
   operation: () => Promise<unknown>,
-  onProgress: ArchiveOptions['onProgress'],
+  onProgress: ProgressOptions['onProgress'],
 ): Promise<void> {
   const subscription = subscribe(({ progress }) => onProgress?.(progress));
   try {
@@ -25,11 +26,22 @@ export const nativeArchiver: Archiver = {
 
   async listEntries(archivePath) {
     const entries = await listContents(archivePath);
-    return entries.map(({ path, size, isDirectory }) => ({ path, byteCount: size, isDirectory }));
+    return entries.map(({ path, size, isDirectory, isEncrypted }) => ({
+      path,
+      byteCount: size,
+      isDirectory,
+      isEncrypted,
+    }));
   },
 
   async extractEntries(archivePath, entryPaths, outputDirectory, { onProgress, signal } = {}) {
     const options = { entries: entryPaths, signal };
     await runWithProgress(() => unzip(archivePath, outputDirectory, options), onProgress);
+  },
+
+  getExtractedPath(outputDirectory, entryPath) {
+    // Some Windows tools separate with backslashes. iOS keeps them as part of the file name.
+    const relativePath = Platform.OS === 'ios' ? entryPath : entryPath.replaceAll('\\', '/');
+    return `${outputDirectory}/${relativePath}`;
   },
 };

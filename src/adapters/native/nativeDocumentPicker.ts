@@ -5,12 +5,18 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import type { DocumentPicker } from '../DocumentPicker';
 import { toFilePath } from './fileUri';
 
+/** Android filters by the provider's MIME type, which varies for a zip from Windows or a download. */
+const ANDROID_ZIP_TYPES = [types.zip, 'application/x-zip-compressed', 'application/octet-stream'];
+
 async function selectZipUri(): Promise<string | null> {
   try {
-    const [file] = await pick({ type: [types.zip] });
+    const [file] = await pick({
+      type: Platform.OS === 'android' ? ANDROID_ZIP_TYPES : [types.zip],
+    });
     return file.uri;
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

@@ -23,6 +23,10 @@ jest.mock('react-native-fs', () => {
     moveFile: (sourcePath: string, destinationPath: string) =>
       copyFile(sourcePath, destinationPath).then(() => unlink(sourcePath)),
     exists: async (path: string) => mockFiles.has(path),
+    readDir: async () => [
+      { name: 'label.jpg', size: 700, isFile: () => true },
+      { name: 'nested', size: 64, isFile: () => false },
+    ],
     getFSInfo: async () => ({ totalSpace: 900, freeSpace: 300 }),
   };
 });
@@ -53,6 +57,16 @@ it('resolves when deleting a missing path', async () => {
 
 it('lists a missing directory as empty', async () => {
   expect(await nativeFileStore.listDirectory('/missing')).toEqual([]);
+});
+
+it('reports the sizes of files and omits directories', async () => {
+  mockFiles.set('/photos', '');
+
+  expect(await nativeFileStore.getFileSizes('/photos')).toEqual(new Map([['label.jpg', 700]]));
+});
+
+it('reports no sizes for a missing directory', async () => {
+  expect(await nativeFileStore.getFileSizes('/missing')).toEqual(new Map());
 });
 
 it('reports the free byte count', async () => {

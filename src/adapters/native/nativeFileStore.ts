@@ -18,6 +18,10 @@ export const nativeFileStore: FileStore = {
   exists: path => RNFS.exists(path),
   createDirectory: path => RNFS.mkdir(path),
   listDirectory: async path => ((await RNFS.exists(path)) ? RNFS.readdir(path) : []),
+  async getFileSizes(directory) {
+    const items = (await RNFS.exists(directory)) ? await RNFS.readDir(directory) : [];
+    return new Map(items.filter(item => item.isFile()).map(({ name, size }) => [name, size]));
+  },
   async copyFile(sourcePath, destinationPath) {
     await clearDestination(sourcePath, destinationPath);
     await RNFS.copyFile(sourcePath, destinationPath);

@@ -9,7 +9,7 @@ export function resolveDocumentPath(fileStore: FileStore, relativePath: string):
   return `${fileStore.documentsDirectory}/${relativePath}`;
 }
 
-/** Holds copies for the share sheet. Start-up empties it, since a target can read them late. */
+/** Holds temporary and shared files. Start-up empties it, since a share target can read late. */
 export function getShareDirectory(fileStore: FileStore): string {
   return `${fileStore.cacheDirectory}/share`;
 }

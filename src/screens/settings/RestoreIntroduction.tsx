@@ -1,0 +1,38 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Images from 'lucide-react-native/icons/images';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { ArchiveIllustration } from '../../components/artwork/ArchiveIllustration';
+import { CardList } from '../../components/Card';
+import { EmptyListView } from '../../components/EmptyListView';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { ScreenContent } from '../../components/Screen';
+
+export function RestoreIntroduction() {
+  return (
+    <ScreenContent hasFooter>
+      <EmptyListView
+        illustration={<ArchiveIllustration badge="restore" />}
+        title="Bring your records back"
+        message="Choose a zip made with Export all, on this phone or your old one."
+      />
+      <CardList>
+        <ListRow
+          title="You see it first"
+          subtitle="Gable checks the zip and shows what it holds."
+          leading={<IconTile icon={Eye} />}
+        />
+        <ListRow
+          title="Nothing is replaced"
+          subtitle="Only what this phone lacks is added, so you get no duplicates."
+          leading={<IconTile icon={ShieldCheck} />}
+        />
+        <ListRow
+          title="Missing photos return"
+          subtitle="Records that lost their photos get them back."
+          leading={<IconTile icon={Images} />}
+        />
+      </CardList>
+    </ScreenContent>
+  );
+}

@@ -1,0 +1,18 @@
+import { formatCount, joinParts } from '../../domain/text';
+import type { RestoreSummary } from '../../services/archive/restoreArchive';
+
+/** Lists what a restore adds, such as "2 records, 3 photos and 1 task". */
+export function formatRestoreChanges(summary: RestoreSummary): string {
+  const { newRowCounts, recoveredPhotoCount } = summary;
+  const counts: [count: number, noun: string][] = [
+    [newRowCounts.records, 'record'],
+    [newRowCounts.photos, 'photo'],
+    [recoveredPhotoCount, 'missing photo'],
+    [newRowCounts.maintenanceTasks, 'task'],
+    [newRowCounts.taskCompletions, 'task history entry'],
+    [newRowCounts.rooms, 'room'],
+    [newRowCounts.tags, 'tag'],
+  ];
+  const parts = counts.filter(([count]) => count > 0).map(entry => formatCount(...entry));
+  return joinParts([parts.slice(0, -1).join(', '), parts.at(-1)], ' and ');
+}
