@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, type PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,9 +50,15 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const screenNavigation = useContext(NavigationContext);
   useSheetRegistration();
 
   useEffect(() => Keyboard.dismiss(), []);
+  // A reminder can open another screen, which the sheet would otherwise cover.
+  useEffect(
+    () => screenNavigation?.addListener('blur', () => onClose()),
+    [screenNavigation, onClose],
+  );
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
