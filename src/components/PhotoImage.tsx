@@ -14,6 +14,8 @@ interface PhotoImageProps extends Pick<ViewProps, 'className' | 'style'> {
   resizeMode?: 'cover' | 'contain';
   /** Leaves the explanation out of the placeholder for a missing file. */
   isThumbnail?: boolean;
+  /** Decodes every pixel. Android otherwise downsamples a local file to the size of the view. */
+  isZoomable?: boolean;
 }
 
 /** A stored photo, or a placeholder when its file is missing. The parent supplies the label. */
@@ -21,6 +23,7 @@ export function PhotoImage({
   path,
   resizeMode = 'cover',
   isThumbnail,
+  isZoomable,
   className,
   style,
 }: PhotoImageProps) {
@@ -52,6 +55,7 @@ export function PhotoImage({
           testID="photo"
           source={{ uri }}
           resizeMode={resizeMode}
+          resizeMethod={isZoomable ? 'none' : 'resize'}
           accessibilityIgnoresInvertColors
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

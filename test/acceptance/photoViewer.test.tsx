@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { addRecord, expirePlan, listPhotoFilePaths } from '../support/builders';
 import {
   listButtonNames,
@@ -32,6 +32,14 @@ it('opens at the tapped photo', async () => {
   await openReceipt();
 
   expect(screen.getByText('2 of 2 · Added Jan 8, 2027')).toBeOnTheScreen();
+});
+
+it('decodes the photo at full resolution', async () => {
+  await openReceipt();
+
+  const [photo] = within(screen.getByTestId('zoom-gallery')).getAllByTestId('photo');
+
+  expect(photo).toHaveProp('resizeMethod', 'none');
 });
 
 it('changes the role of a photo', async () => {

@@ -46,6 +46,7 @@ export function ZoomGallery({ photos, onSwipeDown, ...galleryProps }: ZoomGaller
           keyExtractor={photo => photo.id}
           renderItem={photo => (
             <PhotoImage
+              isZoomable
               path={photo.filePath}
               resizeMode="contain"
               style={fitContainer(photo.width / photo.height, layout)}

@@ -51,7 +51,7 @@ export function PhotoGallery({ record: { id, photos } }: { record: RecordDetail 
             className="active:opacity-80"
           >
             <PhotoImage
-              path={photo.filePath}
+              path={photos.length > MAX_FITTED_PHOTO_COUNT ? photo.thumbnailPath : photo.filePath}
               className="rounded-panel"
               style={getPhotoSize(photo, photos, rowWidth)}
             />
