@@ -1,4 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
+import type { ServerResponse } from 'node:http';
 import path from 'node:path';
 import { loadConfig, runServer } from 'metro';
 import serveStatic from 'serve-static';
@@ -33,7 +34,9 @@ async function startPreviewServer() {
   });
   await runServer(config, {
     host: PREVIEW_HOST,
-    unstable_extraMiddleware: STATIC_DIRECTORIES.map(directory => serveStatic(directory)),
+    unstable_extraMiddleware: STATIC_DIRECTORIES.map(directory =>
+      serveStatic<ServerResponse>(directory),
+    ),
   });
 
   console.log(`Building the preview for ${PREVIEW_URL}`);
