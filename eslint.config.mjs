@@ -30,7 +30,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.{ts,tsx}'],
+    files: ['{src,server/src}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -1,0 +1,23 @@
+import { Inject, Injectable } from '@nestjs/common';
+import type { ReadingField } from '../../../contracts/reading';
+import { extractFields } from '../extraction/extractFields';
+import { TEXT_RECOGNIZER, type TextRecognizer } from '../recognition/TextRecognizer';
+import { BoundedQueue } from './BoundedQueue';
+import { decodeJpeg } from './decodeJpeg';
+import { filterFields } from './filterFields';
+
+@Injectable()
+export class ReadingService {
+  constructor(
+    @Inject(TEXT_RECOGNIZER) private readonly recognizer: TextRecognizer,
+    private readonly queue: BoundedQueue,
+  ) {}
+
+  async readFields(jpeg: Buffer, locale: string, signal: AbortSignal): Promise<ReadingField[]> {
+    // A full queue costs no decoding, and a corrupt JPEG is refused without waiting in the queue.
+    this.queue.assertHasCapacity();
+    const image = await decodeJpeg(jpeg);
+    const lines = await this.queue.runTask(() => this.recognizer.recognizeText(image), signal);
+    return filterFields(extractFields(lines, { locale, now: new Date() }));
+  }
+}
