@@ -17,6 +17,7 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
   const reminders = new Map<string, Reminder>();
   const pendingTargets: ReminderTarget[] = [];
   let permission: NotificationPermission = 'undetermined';
+  const isInFuture = ({ triggerTime }: Reminder) => triggerTime > clock.getCurrentTime().getTime();
 
   return {
     hasPermission: async () => permission === 'granted',
@@ -24,9 +25,9 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       if (permission === 'undetermined') permission = 'granted';
       return permission === 'granted';
     },
-    listScheduledReminders: async () => [...reminders.values()],
+    listScheduledReminders: async () => [...reminders.values()].filter(isInFuture),
     async scheduleReminder(reminder) {
-      if (reminder.triggerTime <= clock.getCurrentTime().getTime()) {
+      if (!isInFuture(reminder)) {
         throw new Error(`triggerTime ${reminder.triggerTime} is not in the future`);
       }
       reminders.set(reminder.id, reminder);

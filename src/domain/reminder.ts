@@ -1,3 +1,13 @@
+import { setHours } from 'date-fns/setHours';
+import {
+  addInterval,
+  formatDate,
+  toCalendarDate,
+  toLocalTime,
+  type CalendarDate,
+} from './calendarDate';
+import { formatCount, joinParts } from './text';
+
 export type ReminderTarget =
   { type: 'task'; taskId: string } | { type: 'warranty'; recordId: string };
 
@@ -8,4 +18,66 @@ export interface Reminder {
   /** Milliseconds since the epoch. */
   triggerTime: number;
   target: ReminderTarget;
+}
+
+export interface TaskDeadline {
+  id: string;
+  title: string;
+  recordTitle: string | null;
+  nextDue: CalendarDate;
+}
+
+export interface WarrantyDeadline {
+  id: string;
+  title: string;
+  warrantyExpires: CalendarDate;
+}
+
+export interface Deadlines {
+  tasks: TaskDeadline[];
+  warranties: WarrantyDeadline[];
+}
+
+/** Android allows 50 pending notifications, and iOS 64. */
+export const MAX_REMINDER_COUNT = 48;
+export const WARRANTY_NOTICE_DAY_COUNTS = [30, 7];
+const REMINDER_HOUR = 9;
+
+function getTriggerTime(date: CalendarDate): number {
+  return setHours(toLocalTime(date), REMINDER_HOUR).getTime();
+}
+
+/** Returns the first date whose reminders trigger after `time`. */
+export function getFirstReminderDate(time: Date): CalendarDate {
+  const dayOffset = time.getHours() < REMINDER_HOUR ? 0 : 1;
+  return addInterval(toCalendarDate(time), { value: dayOffset, unit: 'day' });
+}
+
+function createTaskReminder({ id, title, recordTitle, nextDue }: TaskDeadline): Reminder {
+  return {
+    id: `task-${id}`,
+    title,
+    body: joinParts(['Due today', recordTitle]),
+    triggerTime: getTriggerTime(nextDue),
+    target: { type: 'task', taskId: id },
+  };
+}
+
+function createWarrantyReminders({ id, title, warrantyExpires }: WarrantyDeadline): Reminder[] {
+  const body = `${title} is covered through ${formatDate(warrantyExpires)}.`;
+  return WARRANTY_NOTICE_DAY_COUNTS.map(dayCount => ({
+    id: `warranty-${id}-${dayCount}`,
+    title: `Warranty ends in ${formatCount(dayCount, 'day')}`,
+    body,
+    triggerTime: getTriggerTime(addInterval(warrantyExpires, { value: -dayCount, unit: 'day' })),
+    target: { type: 'warranty', recordId: id },
+  }));
+}
+
+/** Returns the earliest `MAX_REMINDER_COUNT` reminders that trigger after `time`, in order. */
+export function computeReminders({ tasks, warranties }: Deadlines, time: Date): Reminder[] {
+  return [...warranties.flatMap(createWarrantyReminders), ...tasks.map(createTaskReminder)]
+    .filter(reminder => reminder.triggerTime > time.getTime())
+    .sort((first, second) => first.triggerTime - second.triggerTime)
+    .slice(0, MAX_REMINDER_COUNT);
 }

@@ -3,10 +3,10 @@ import type { RecordDraft } from '../domain/recordDraft';
 import { deleteRecord } from '../services/records/deleteRecord';
 import { attachPhotos, removePhoto, setPhotoRole } from '../services/records/recordPhotos';
 import { saveRecord } from '../services/records/saveRecord';
-import { useWriteMutation } from './useWriteMutation';
+import { useSaveMutation, useWriteMutation } from './useWriteMutation';
 
 export function useSaveRecord() {
-  return useWriteMutation(saveRecord);
+  return useSaveMutation(saveRecord);
 }
 
 export function useDeleteRecord() {

@@ -21,8 +21,11 @@ test('a new user saves a receipt and finds it in Warranties after a reload', asy
   await app.pressRadio('2 years');
   await app.expectAccessible();
 
-  await app.setOption('notifications', 'granted');
   await app.pressButton('Save');
+  await expect(app.getByRole('dialog', 'Want a reminder?')).toBeVisible();
+  await app.expectAccessible();
+
+  await app.pressButton('Turn on reminders');
   await expect(app.getByRole('heading', 'Dishwasher')).toBeVisible();
   await app.expectAccessible();
 

@@ -87,3 +87,11 @@ it.each([
 
   expect(await createNativeNotifications().hasPermission()).toBe(expected);
 });
+
+it('reports no permission when the Android channel is blocked', async () => {
+  const settings = { authorizationStatus: AuthorizationStatus.AUTHORIZED } as NotificationSettings;
+  jest.mocked(notifee.getNotificationSettings).mockResolvedValue(settings);
+  jest.mocked(notifee.isChannelBlocked).mockResolvedValueOnce(true);
+
+  expect(await createNativeNotifications().hasPermission()).toBe(false);
+});

@@ -12,11 +12,12 @@ import { observeReminderPresses } from './observeReminderPresses';
 
 const CHANNEL = { id: 'reminders', name: 'Reminders', sound: 'default' };
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
-  return (
+/** On Android, the user can block the channel and leave the app's notifications allowed. */
+async function canDeliver({ authorizationStatus }: NotificationSettings): Promise<boolean> {
+  const isAuthorized =
     authorizationStatus === AuthorizationStatus.AUTHORIZED ||
-    authorizationStatus === AuthorizationStatus.PROVISIONAL
-  );
+    authorizationStatus === AuthorizationStatus.PROVISIONAL;
+  return isAuthorized && !(await notifee.isChannelBlocked(CHANNEL.id));
 }
 
 /** Notifee parses the title and body as HTML on Android. */
@@ -50,8 +51,8 @@ async function scheduleReminder(reminder: Reminder): Promise<void> {
 
 export function createNativeNotifications(): Notifications {
   return {
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
-    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+    hasPermission: async () => canDeliver(await notifee.getNotificationSettings()),
+    requestPermission: async () => canDeliver(await notifee.requestPermission()),
     async listScheduledReminders() {
       const triggers = await notifee.getTriggerNotifications();
       return triggers.flatMap(({ notification }) => parseReminder(notification) ?? []);
