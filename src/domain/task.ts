@@ -25,7 +25,7 @@ export const TASK_GROUPS = ['overdue', 'thisMonth', 'later'] as const;
 export type TaskGroup = (typeof TASK_GROUPS)[number];
 export type TaskCounts = Record<TaskGroup | 'paused', number>;
 
-export type TaskStatus = 'overdue' | 'dueToday' | 'dueSoon' | 'scheduled' | 'paused';
+export type TaskStatus = 'overdue' | 'dueSoon' | 'scheduled' | 'paused';
 
 const DUE_SOON_DAY_COUNT = 7;
 
@@ -39,7 +39,6 @@ export function getTaskGroup(nextDue: CalendarDate, today: CalendarDate): TaskGr
 export function getTaskStatus(task: MaintenanceTask, today: CalendarDate): TaskStatus {
   if (!task.isActive) return 'paused';
   if (task.nextDue < today) return 'overdue';
-  if (task.nextDue === today) return 'dueToday';
   return countDaysBetween(today, task.nextDue) <= DUE_SOON_DAY_COUNT ? 'dueSoon' : 'scheduled';
 }
 

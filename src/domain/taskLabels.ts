@@ -34,3 +34,11 @@ export function formatDueDate(nextDue: CalendarDate, today: CalendarDate): strin
   if (remainingDayCount === 0) return 'Due today';
   return remainingDayCount === 1 ? 'Due tomorrow' : `Due ${formatShortDate(nextDue, today)}`;
 }
+
+/** Complements `formatDueDate`: "Was due Jan 2, 2027", "Saturday, Jan 9" or "In 16 days". */
+export function formatDueDetail(nextDue: CalendarDate, today: CalendarDate): string {
+  const remainingDayCount = countDaysBetween(today, nextDue);
+  if (remainingDayCount < 0) return `Was due ${formatDate(nextDue)}`;
+  if (remainingDayCount <= 1) return format(toLocalTime(nextDue), 'EEEE, MMM d');
+  return `In ${formatCount(remainingDayCount, 'day')}`;
+}

@@ -1,10 +1,30 @@
-import { NavigationBar } from '../../components/NavigationBar';
-import { Screen } from '../../components/Screen';
+import { useToday } from '../../contexts/TodayContext';
+import { createEmptyTaskValues, toTaskFormValues } from '../../domain/taskForm';
+import { useTask } from '../../hooks/useTaskQueries';
+import type { RootScreenProps } from '../../navigation/types';
+import { TaskEditor } from './TaskEditor';
+import { TaskFallbackScreen } from './TaskFallbackScreen';
+import { getTemplateValues } from './taskTemplates';
 
-export function TaskEditorScreen() {
+function ExistingTaskEditor({ taskId, onSaved }: { taskId: string; onSaved: () => void }) {
+  const query = useTask(taskId);
+  if (!query.data) return <TaskFallbackScreen query={query} />;
+  return <TaskEditor taskId={taskId} values={toTaskFormValues(query.data)} onSaved={onSaved} />;
+}
+
+export function TaskEditorScreen({ navigation, route }: RootScreenProps<'TaskEditor'>) {
+  const today = useToday();
+  const { taskId, recordId, templateId } = route.params;
+  const emptyValues = createEmptyTaskValues(today);
+  const goBack = () => navigation.goBack();
+
+  if (taskId) return <ExistingTaskEditor taskId={taskId} onSaved={goBack} />;
+  if (recordId) return <TaskEditor values={{ ...emptyValues, recordId }} onSaved={goBack} />;
   return (
-    <Screen>
-      <NavigationBar title="New task" />
-    </Screen>
+    <TaskEditor
+      values={{ ...emptyValues, ...getTemplateValues(templateId) }}
+      onSelectTemplate={templateId ? undefined : id => navigation.setParams({ templateId: id })}
+      onSaved={newTaskId => navigation.replace('TaskDetail', { taskId: newTaskId })}
+    />
   );
 }

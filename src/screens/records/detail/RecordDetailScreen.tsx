@@ -8,6 +8,7 @@ import { KIND_LABELS } from '../../../domain/recordLabels';
 import { joinParts } from '../../../domain/text';
 import { useRecordDetail } from '../../../hooks/useRecordQueries';
 import type { RootScreenProps } from '../../../navigation/types';
+import { RecordTasks } from '../../maintenance/RecordTasks';
 import { CoverageSummary } from '../../warranties/CoverageSummary';
 import { RecordFallbackScreen } from '../RecordFallbackScreen';
 import { FactsCard } from './FactsCard';
@@ -31,6 +32,8 @@ export function RecordDetailScreen({ navigation, route }: RootScreenProps<'Recor
   const openRecord = (recordId: string) => navigation.push('RecordDetail', { recordId });
   const hasServiceEntries = record.serviceEntries.length > 0;
   const serviceHistory = <ServiceHistory record={record} onOpenRecord={openRecord} />;
+  const hasTasks = record.taskCount > 0;
+  const tasks = <RecordTasks recordId={record.id} hasTasks={hasTasks} />;
 
   return (
     <Screen>
@@ -61,8 +64,10 @@ export function RecordDetailScreen({ navigation, route }: RootScreenProps<'Recor
           hasCallButton={record.contractorPhone !== contractor?.phone}
         />
         {hasServiceEntries && serviceHistory}
+        {hasTasks && tasks}
         <NotesCard record={record} />
         {!hasServiceEntries && serviceHistory}
+        {!hasTasks && tasks}
         {isWarrantyFirst && gallery && <Section title="Photos">{gallery}</Section>}
         <AddPhotoRow record={record} />
       </ScreenContent>
