@@ -40,7 +40,7 @@ export interface Deadlines {
 
 /** Android allows 50 pending notifications, and iOS 64. */
 export const MAX_REMINDER_COUNT = 48;
-export const WARRANTY_NOTICE_DAY_COUNTS = [30, 7];
+export const WARRANTY_NOTICE_DAY_COUNTS = [7, 30];
 const REMINDER_HOUR = 9;
 
 function getTriggerTime(date: CalendarDate): number {
@@ -63,20 +63,28 @@ function createTaskReminder({ id, title, recordTitle, nextDue }: TaskDeadline): 
   };
 }
 
-function createWarrantyReminders({ id, title, warrantyExpires }: WarrantyDeadline): Reminder[] {
-  const body = `${title} is covered through ${formatDate(warrantyExpires)}.`;
-  return WARRANTY_NOTICE_DAY_COUNTS.map(dayCount => ({
+function createWarrantyReminder(
+  { id, title, warrantyExpires }: WarrantyDeadline,
+  dayCount: number,
+): Reminder {
+  return {
     id: `warranty-${id}-${dayCount}`,
     title: `Warranty ends in ${formatCount(dayCount, 'day')}`,
-    body,
+    body: `${title} is covered through ${formatDate(warrantyExpires)}.`,
     triggerTime: getTriggerTime(addInterval(warrantyExpires, { value: -dayCount, unit: 'day' })),
     target: { type: 'warranty', recordId: id },
-  }));
+  };
 }
 
-/** Returns the earliest `MAX_REMINDER_COUNT` reminders that trigger after `time`, in order. */
+/**
+ * Returns the earliest `MAX_REMINDER_COUNT` reminders that trigger after `time`, in order. Within
+ * one day, the warranties that end first precede the other warranties and the tasks.
+ */
 export function computeReminders({ tasks, warranties }: Deadlines, time: Date): Reminder[] {
-  return [...warranties.flatMap(createWarrantyReminders), ...tasks.map(createTaskReminder)]
+  const warrantyReminders = WARRANTY_NOTICE_DAY_COUNTS.flatMap(dayCount =>
+    warranties.map(warranty => createWarrantyReminder(warranty, dayCount)),
+  );
+  return [...warrantyReminders, ...tasks.map(createTaskReminder)]
     .filter(reminder => reminder.triggerTime > time.getTime())
     .sort((first, second) => first.triggerTime - second.triggerTime)
     .slice(0, MAX_REMINDER_COUNT);

@@ -103,7 +103,7 @@ it('schedules the other reminders when one is rejected', async () => {
 
 it('schedules the same reminders as a computation over every deadline, at any time', async () => {
   const deadlines = { tasks: [], warranties: [] };
-  for (const dayCount of fc.sample(fc.nat(60), 200).sort((first, second) => first - second)) {
+  for (const dayCount of fc.sample(fc.nat(60), 200)) {
     deadlines.warranties.push(
       await addRecord(device, { warrantyExpires: addDaysToToday(dayCount) }),
     );
