@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { Dependencies } from '../../adapters/Adapters';
 import type { FileStore } from '../../adapters/FileStore';
 import type { PhotoRole } from '../../domain/photo';
-import type { RecordDraft } from '../../domain/recordDraft';
+import { revertPendingSuggestions, type RecordDraft } from '../../domain/recordDraft';
 import { DRAFTS_DIRECTORY, getDraftDirectory, resolveDocumentPath } from '../files/paths';
 import { classifyWriteError } from '../files/storageErrors';
 
@@ -20,16 +20,22 @@ function resolveDraftDirectory(fileStore: FileStore, draftId: string): string {
   return resolveDocumentPath(fileStore, getDraftDirectory(draftId));
 }
 
-/** Writes through a temporary file, so a failed write keeps the previous version. */
+/**
+ * Stores `draft` without its unconfirmed AI values. Writes through a temporary file, so a failed
+ * write keeps the previous version.
+ */
 export async function writeDraft(
   { fileStore, clock }: Pick<Dependencies, 'fileStore' | 'clock'>,
   draft: RecordDraft,
   pendingPhotoRole: PhotoRole | null = null,
 ): Promise<void> {
-  const { id, recordId, values, photos } = draft;
   const storedAt = clock.getCurrentTime().toISOString();
-  const storedDraft: StoredDraft = { id, recordId, values, photos, storedAt, pendingPhotoRole };
-  const directory = resolveDraftDirectory(fileStore, id);
+  const storedDraft: StoredDraft = {
+    ...revertPendingSuggestions(draft),
+    storedAt,
+    pendingPhotoRole,
+  };
+  const directory = resolveDraftDirectory(fileStore, draft.id);
   try {
     await draftMutex.runExclusive(async () => {
       await fileStore.createDirectory(directory);

@@ -50,6 +50,7 @@ async function loadStoredDraft(
     id: draftId,
     recordId: baseline.recordId,
     values: { ...baseline.values, ...draft.values },
+    isKindChosen: draft.isKindChosen,
     // A rotated photo has the id of its original and replaces it.
     photos: [...new Map(photos.map(photo => [photo.id, photo])).values()],
   };

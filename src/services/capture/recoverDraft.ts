@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../adapters/Adapters';
 import { MAX_PHOTO_COUNT } from '../../domain/photo';
-import type { RecordDraft } from '../../domain/recordDraft';
+import { toDraftPhoto, type RecordDraft } from '../../domain/recordDraft';
 import { isStagedPhoto } from '../files/paths';
 import { deleteDraft, listDraftIds, readDraft, writeDraft, type StoredDraft } from './draftStore';
 import { loadBaseline } from './openDraft';
@@ -21,7 +21,8 @@ async function appendInterruptedPhoto(
     sourcePaths: [path],
     role,
   });
-  return { ...draft, photos: [...draft.photos, ...photos] };
+  const newPhotos = photos.map(photo => toDraftPhoto(photo, draft.values.kind));
+  return { ...draft, photos: [...draft.photos, ...newPhotos] };
 }
 
 async function hasUnsavedContent({ database }: Dependencies, draft: RecordDraft): Promise<boolean> {
