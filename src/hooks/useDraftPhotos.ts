@@ -1,8 +1,12 @@
 import { useRef, useState } from 'react';
 import { useDependencies } from '../contexts/DependenciesContext';
 import { MAX_PHOTO_COUNT, type Photo, type PhotoRole, type PhotoSource } from '../domain/photo';
-import type { RecordDraft } from '../domain/recordDraft';
-import type { RecordFormValues } from '../domain/recordForm';
+import {
+  toDraftPhoto,
+  type DraftFields,
+  type DraftPhoto,
+  type RecordDraft,
+} from '../domain/recordDraft';
 import { formatCount } from '../domain/text';
 import { writeDraft } from '../services/capture/draftStore';
 import { openPhotoSource } from '../services/capture/openPhotoSource';
@@ -17,7 +21,7 @@ export interface StagingProgress {
 }
 
 /** Holds a draft's photos. Each change is written to the draft's directory, never to the record. */
-export function useDraftPhotos(initialDraft: RecordDraft, getValues: () => RecordFormValues) {
+export function useDraftPhotos(initialDraft: RecordDraft, getDraftFields: () => DraftFields) {
   const dependencies = useDependencies();
   const showErrorToast = useErrorToast();
   const [photos, setPhotos] = useState(initialDraft.photos);
@@ -28,17 +32,17 @@ export function useDraftPhotos(initialDraft: RecordDraft, getValues: () => Recor
   const isBusyRef = useRef(false);
 
   function getDraft(): RecordDraft {
-    return { ...initialDraft, values: getValues(), photos: photosRef.current };
+    return { ...initialDraft, ...getDraftFields(), photos: photosRef.current };
   }
 
-  function updatePhotos(update: (currentPhotos: Photo[]) => Photo[]) {
+  function updatePhotos(update: (currentPhotos: DraftPhoto[]) => DraftPhoto[]) {
     photosRef.current = update(photosRef.current);
     setPhotos(photosRef.current);
     // The draft in memory stays complete, and Save reports a storage problem.
     writeDraft(dependencies, getDraft()).catch(() => undefined);
   }
 
-  function updatePhoto(photoId: string, changes: Partial<Photo>) {
+  function updatePhoto(photoId: string, changes: Partial<DraftPhoto>) {
     updatePhotos(currentPhotos =>
       currentPhotos.map(photo => (photo.id === photoId ? { ...photo, ...changes } : photo)),
     );
@@ -91,8 +95,10 @@ export function useDraftPhotos(initialDraft: RecordDraft, getValues: () => Recor
       () => capturePhotos(source, role, limit),
       'Couldn’t get the photo. Try again.',
     );
-    if (newPhotos?.length) updatePhotos(currentPhotos => [...currentPhotos, ...newPhotos]);
-    return newPhotos ?? [];
+    if (!newPhotos?.length) return [];
+    const draftPhotos = newPhotos.map(photo => toDraftPhoto(photo, getDraft().values.kind));
+    updatePhotos(currentPhotos => [...currentPhotos, ...draftPhotos]);
+    return draftPhotos;
   }
 
   async function retakePhoto({ id, role }: Photo) {
@@ -121,7 +127,9 @@ export function useDraftPhotos(initialDraft: RecordDraft, getValues: () => Recor
     addPhotos,
     retakePhoto,
     rotatePhoto,
-    setPhotoRole: (photoId: string, role: PhotoRole) => updatePhoto(photoId, { role }),
+    updatePhoto,
+    setPhotoRole: (photoId: string, role: PhotoRole) =>
+      updatePhoto(photoId, { role, defaultRole: undefined }),
     removePhoto: (photoId: string) =>
       updatePhotos(currentPhotos => currentPhotos.filter(photo => photo.id !== photoId)),
   };

@@ -5,6 +5,7 @@ import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { DraftProvider } from '../screens/capture/DraftProvider';
 import { PhotoReviewScreen } from '../screens/capture/PhotoReviewScreen';
 import { DraftPhotosScreen } from '../screens/photos/DraftPhotosScreen';
+import { PhotoReadingScreen } from '../screens/reading/PhotoReadingScreen';
 import { RecordEditorScreen } from '../screens/records/editor/RecordEditorScreen';
 import { RecordFallbackScreen } from '../screens/records/RecordFallbackScreen';
 import { PHOTO_VIEWER_OPTIONS, STACK_OPTIONS } from './screenOptions';
@@ -14,10 +15,11 @@ const Stack = createNativeStackNavigator<DraftRoutes>();
 
 function getInitialRouteName(
   origin: DraftOrigin,
-  { values, photos }: RecordDraft,
+  { recordId, values, photos }: RecordDraft,
 ): keyof DraftRoutes {
   if (origin.type === 'capture' || origin.type === 'attachment') return 'Capture';
-  const needsReview = origin.type === 'recovered' && values.title === '' && photos.length > 0;
+  const needsReview =
+    origin.type === 'recovered' && recordId === null && values.title === '' && photos.length > 0;
   return needsReview ? 'PhotoReview' : 'RecordEditor';
 }
 
@@ -34,6 +36,7 @@ export function DraftNavigator({ route }: RootScreenProps<'Draft'>) {
       >
         <Stack.Screen name="Capture" component={CaptureScreen} initialParams={{ source }} />
         <Stack.Screen name="PhotoReview" component={PhotoReviewScreen} />
+        <Stack.Screen name="PhotoReading" component={PhotoReadingScreen} />
         <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
         <Stack.Screen
           name="DraftPhotos"

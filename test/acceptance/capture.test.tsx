@@ -10,6 +10,7 @@ import {
   pressRadio,
   runAndSettle,
   saveAndOpenDetail,
+  selectOption,
   typeText,
 } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
@@ -402,5 +403,38 @@ describe('after the process is killed with the camera open', () => {
     await pressButton('Discard draft');
 
     expect(listFilePaths(device)).toEqual([]);
+  });
+});
+
+describe('a recovered draft without a title', () => {
+  async function killProcessAndContinue() {
+    await pressButton('Add photo');
+    await pressButton('Camera');
+    await restartApp(device);
+    await pressButton('Continue');
+  }
+
+  it('opens in the editor when it belongs to a saved record', async () => {
+    await addRecord(device, { photoRoles: ['label'] });
+    await renderApp(device);
+    await openRecord('Dishwasher');
+    await pressButton('Edit');
+    await typeText('Title', '');
+
+    await killProcessAndContinue();
+
+    expect(await screen.findByRole('heading', { name: 'Edit record' })).toBeOnTheScreen();
+  });
+
+  it('keeps the kind that the user chose', async () => {
+    await openCapture();
+    await reviewPhotos('Camera');
+    await pressButton('Fill in myself');
+    await selectOption('Kind', 'repair');
+
+    await killProcessAndContinue();
+    await pressButton('Fill in myself');
+
+    expect(await screen.findByRole('button', { name: 'Kind, Repair' })).toBeOnTheScreen();
   });
 });

@@ -13,8 +13,7 @@ const styles = StyleSheet.create({
   transparentOverlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
 });
 
-interface SelectProps<Value extends string> {
-  label: string;
+interface SelectProps<Value extends string> extends FieldProps {
   /** An option with the empty string as its value is styled as a placeholder. */
   options: Option<Value>[];
   value: Value;
@@ -25,9 +24,10 @@ function renderPickerItems(options: Option<string>[]) {
   return options.map(option => <Picker.Item key={option.value} {...option} />);
 }
 
-function getValueProps<Value extends string>({ options, value }: SelectProps<Value>) {
+function getValueProps<Value extends string>(props: SelectProps<Value>) {
+  const { options, value, onConfirmSuggestion } = props;
   const text = options.find(option => option.value === value)?.label ?? '';
-  return { text, isPlaceholder: value === '', icon: ChevronDown };
+  return { text, isPlaceholder: value === '', icon: onConfirmSuggestion ? undefined : ChevronDown };
 }
 
 function Wheel<Value extends string>({ label, options, value, onChange }: SelectProps<Value>) {
@@ -87,14 +87,11 @@ function DialogSelect<Value extends string>(props: SelectProps<Value>) {
   );
 }
 
-export function SelectField<Value extends string>({
-  error,
-  onConfirmSuggestion,
-  ...selectProps
-}: FieldProps & SelectProps<Value>) {
+export function SelectField<Value extends string>(props: SelectProps<Value>) {
+  const { label, error, onConfirmSuggestion } = props;
   return (
-    <FieldFrame label={selectProps.label} error={error} onConfirmSuggestion={onConfirmSuggestion}>
-      {Platform.OS === 'ios' ? <WheelSelect {...selectProps} /> : <DialogSelect {...selectProps} />}
+    <FieldFrame label={label} error={error} onConfirmSuggestion={onConfirmSuggestion}>
+      {Platform.OS === 'ios' ? <WheelSelect {...props} /> : <DialogSelect {...props} />}
     </FieldFrame>
   );
 }

@@ -15,6 +15,7 @@ import { Screen, ScreenContent } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
 import type { PhotoSource } from '../../domain/photo';
 import type { DraftScreenProps } from '../../navigation/types';
+import { ReadingAvailabilityNote } from '../reading/ReadingAvailabilityNote';
 import { useDraft } from './DraftContext';
 import { PhotoAccessNotice } from './PhotoAccessNotice';
 
@@ -75,6 +76,7 @@ export function CaptureScreen({ navigation, route }: DraftScreenProps<'Capture'>
       <NavigationBar leadingButton="close" onLeadingPress={closeDraft} />
       <ScreenContent>
         <CaptureHeading />
+        <ReadingAvailabilityNote />
         {accessProblem ? (
           <Card>
             <PhotoAccessNotice

@@ -3,9 +3,15 @@ import { useRequiredContext } from '../../contexts/useRequiredContext';
 import type { Photo, PhotoSource } from '../../domain/photo';
 import type { DraftOrigin } from '../../domain/recordDraft';
 import type { useDraftPhotos } from '../../hooks/useDraftPhotos';
+import type { useDraftReading } from '../../hooks/useDraftReading';
+import type { useDraftSuggestions } from '../../hooks/useDraftSuggestions';
 
-/** The draft's photos and exits. Its field values are in the surrounding `FormProvider`. */
-export interface DraftController extends Omit<ReturnType<typeof useDraftPhotos>, 'addPhotos'> {
+/** The draft's photos, AI reading and exits. Its values are in the surrounding `FormProvider`. */
+export interface DraftController
+  extends
+    Omit<ReturnType<typeof useDraftPhotos>, 'addPhotos'>,
+    ReturnType<typeof useDraftSuggestions>,
+    ReturnType<typeof useDraftReading> {
   origin: DraftOrigin;
   isNewRecord: boolean;
   /** Resolves to the photos that were added. */

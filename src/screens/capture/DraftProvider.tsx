@@ -10,6 +10,8 @@ import { recordFormSchema } from '../../domain/recordForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { useDeleteDraft } from '../../hooks/useDraftQueries';
+import { useDraftReading } from '../../hooks/useDraftReading';
+import { useDraftSuggestions } from '../../hooks/useDraftSuggestions';
 import { DraftContext, type DraftController } from './DraftContext';
 import { StagingOverlay } from './StagingOverlay';
 
@@ -39,7 +41,9 @@ export function DraftProvider({
     defaultValues: initialDraft.values,
     resolver: zodResolver(recordFormSchema, undefined, { raw: true }),
   });
-  const draftPhotos = useDraftPhotos(initialDraft, form.getValues);
+  const draftSuggestions = useDraftSuggestions(initialDraft, form);
+  const draftPhotos = useDraftPhotos(initialDraft, draftSuggestions.getDraftFields);
+  const draftReading = useDraftReading(draftPhotos, draftSuggestions);
   const { photos, stagedPhotos, progress } = draftPhotos;
   const { mutate: deleteDraft } = useDeleteDraft();
 
@@ -57,6 +61,8 @@ export function DraftProvider({
 
   const controller: DraftController = {
     ...draftPhotos,
+    ...draftSuggestions,
+    ...draftReading,
     origin,
     isNewRecord: initialDraft.recordId === null,
     addPhotos: source => {

@@ -1,18 +1,27 @@
+import clsx from 'clsx';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ScreenFooter } from '../../components/Screen';
 import { useCanEdit } from '../../contexts/EntitlementContext';
 import { useToast } from '../../contexts/ToastContext';
 import { getKindForPhotos } from '../../domain/photoKinds';
+import { isKindFinal } from '../../domain/recordDraft';
 import type { RecordFormValues } from '../../domain/recordForm';
 import { formatCount } from '../../domain/text';
+import { useCanReadPhotos } from '../../hooks/useReadingAvailability';
 import { useAttachPhotos } from '../../hooks/useRecordMutations';
 import { useSingleSubmit } from '../../hooks/useWriteMutation';
+import { useIsShortScreen } from '../../theme/useIsShortScreen';
 import { ReadOnlyBanner } from '../plans/ReadOnlyBanner';
+import { ReadingAvailabilityNote } from '../reading/ReadingAvailabilityNote';
+import { ReadWithAiButton } from '../reading/ReadWithAiButton';
 import { RecordPickerSheet } from '../records/RecordPickerSheet';
 import { useDraft } from './DraftContext';
+
+const SIDE_BY_SIDE_BUTTON_PROPS = { size: 'small', icon: undefined, className: 'grow' } as const;
 
 function useAttachment() {
   const { stagedPhotos, getDraft, completeDraft } = useDraft();
@@ -56,16 +65,23 @@ export function AttachToRecordButton() {
   );
 }
 
-export function PhotoReviewFooter({ onOpenEditor }: { onOpenEditor: () => void }) {
+interface PhotoReviewFooterProps {
+  onReadPhoto: () => void;
+  onOpenEditor: () => void;
+}
+
+export function PhotoReviewFooter({ onReadPhoto, onOpenEditor }: PhotoReviewFooterProps) {
   const canEdit = useCanEdit();
-  const { origin, photos } = useDraft();
+  const canReadPhotos = useCanReadPhotos();
+  const isShortScreen = useIsShortScreen();
+  const layoutProps = isShortScreen ? SIDE_BY_SIDE_BUTTON_PROPS : {};
+  const { origin, photos, getDraft } = useDraft();
   const { getValues, setValue } = useFormContext<RecordFormValues>();
   const { attachToRecord, isPending } = useAttachment();
 
-  function openEditor() {
-    // A recovered service entry stays a repair.
-    if (getValues('parentRecordId') === null) setValue('kind', getKindForPhotos(photos));
-    onOpenEditor();
+  function finishReview(openNextStep: () => void) {
+    if (!isKindFinal(getDraft())) setValue('kind', getKindForPhotos(photos));
+    openNextStep();
   }
 
   if (!canEdit)
@@ -75,16 +91,30 @@ export function PhotoReviewFooter({ onOpenEditor }: { onOpenEditor: () => void }
       </ScreenFooter>
     );
   return (
-    <ScreenFooter>
-      {origin.type === 'attachment' ? (
-        <Button
-          label={`Add to ${getValues('title')}`}
-          isLoading={isPending}
-          onPress={() => attachToRecord(origin.recordId)}
+    <ScreenFooter className="items-center">
+      <ReadingAvailabilityNote />
+      <View className={clsx('gap-2 self-stretch', isShortScreen && 'flex-row flex-wrap')}>
+        <ReadWithAiButton
+          variant={origin.type === 'attachment' ? 'secondary' : 'primary'}
+          onPress={() => finishReview(onReadPhoto)}
+          {...layoutProps}
         />
-      ) : (
-        <Button label="Fill in myself" onPress={openEditor} />
-      )}
+        {origin.type === 'attachment' ? (
+          <Button
+            label={`Add to ${getValues('title')}`}
+            isLoading={isPending}
+            onPress={() => attachToRecord(origin.recordId)}
+            {...layoutProps}
+          />
+        ) : (
+          <Button
+            label="Fill in myself"
+            variant={canReadPhotos ? 'secondary' : 'primary'}
+            onPress={() => finishReview(onOpenEditor)}
+            {...layoutProps}
+          />
+        )}
+      </View>
     </ScreenFooter>
   );
 }

@@ -13,6 +13,8 @@ import { Screen, ScreenContent } from '../../components/Screen';
 import type { PhotoSource } from '../../domain/photo';
 import type { DraftScreenProps } from '../../navigation/types';
 import { RemovePhotoSheet } from '../photos/RemovePhotoSheet';
+import { ReadingConsentSheet } from '../reading/ReadingConsentSheet';
+import { useReadingRequest } from '../reading/useReadingRequest';
 import { AddPhotoButton } from './AddPhotoButton';
 import { useDraft } from './DraftContext';
 import { PhotoAccessSheet } from './PhotoAccessNotice';
@@ -22,6 +24,7 @@ import { AttachToRecordButton, PhotoReviewFooter } from './PhotoReviewActions';
 export function PhotoReviewScreen({ navigation }: DraftScreenProps<'PhotoReview'>) {
   const draft = useDraft();
   const photos = draft.stagedPhotos;
+  const { requestReading, consentSheetProps } = useReadingRequest();
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const selectedIndex = Math.min(requestedIndex, photos.length - 1);
@@ -57,7 +60,7 @@ export function PhotoReviewScreen({ navigation }: DraftScreenProps<'PhotoReview'
           role="button"
           aria-label="View full screen"
           onPress={() => navigation.navigate('DraftPhotos', { photoId: photo.id })}
-          className="min-h-36 grow active:opacity-90"
+          className="min-h-28 grow active:opacity-90"
         >
           <PhotoImage
             path={photo.filePath}
@@ -90,8 +93,12 @@ export function PhotoReviewScreen({ navigation }: DraftScreenProps<'PhotoReview'
         <PhotoRoleChips value={photo.role} onChange={role => draft.setPhotoRole(photo.id, role)} />
         {draft.isNewRecord && <AttachToRecordButton />}
       </ScreenContent>
-      <PhotoReviewFooter onOpenEditor={() => navigation.replace('RecordEditor')} />
+      <PhotoReviewFooter
+        onReadPhoto={() => requestReading(photo)}
+        onOpenEditor={() => navigation.replace('RecordEditor')}
+      />
       <PhotoAccessSheet />
+      {consentSheetProps && <ReadingConsentSheet {...consentSheetProps} />}
       {isConfirmingRemoval && (
         <RemovePhotoSheet
           onConfirm={() => removePhoto(photo.id)}

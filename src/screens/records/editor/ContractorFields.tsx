@@ -5,10 +5,12 @@ import { suggestContractors, type KnownContractor } from '../../../domain/contra
 import type { RecordFormValues } from '../../../domain/recordForm';
 import { joinParts } from '../../../domain/text';
 import { useContractors } from '../../../hooks/useRecordQueries';
+import { useDraft } from '../../capture/DraftContext';
 import { RecordTextField } from './RecordFormFields';
 
 function ContractorSuggestions() {
   const { control, setValue } = useFormContext<RecordFormValues>();
+  const { markFieldReviewed } = useDraft();
   const [typedName, typedPhone] = useWatch({
     control,
     name: ['contractorName', 'contractorPhone'],
@@ -23,6 +25,7 @@ function ContractorSuggestions() {
   function selectContractor({ name, phone }: KnownContractor) {
     setValue('contractorName', name, { shouldDirty: true, shouldValidate: true });
     setValue('contractorPhone', phone ?? '', { shouldDirty: true, shouldValidate: true });
+    markFieldReviewed('contractorName');
   }
 
   return (

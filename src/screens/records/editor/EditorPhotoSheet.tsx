@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
@@ -7,17 +8,22 @@ import { PhotoRoleChips } from '../../../components/PhotoRoleChips';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Typography } from '../../../components/Typography';
 import type { Photo } from '../../../domain/photo';
+import { useIsShortScreen } from '../../../theme/useIsShortScreen';
 import { useDraft } from '../../capture/DraftContext';
 import { ZoomButton } from '../../photos/ZoomButton';
+import { ReadingAvailabilityNote } from '../../reading/ReadingAvailabilityNote';
+import { ReadWithAiButton } from '../../reading/ReadWithAiButton';
 
 interface EditorPhotoSheetProps {
   photo: Photo;
   onView: () => void;
+  onRead: () => void;
   onClose: () => void;
 }
 
-export function EditorPhotoSheet({ photo, onView, onClose }: EditorPhotoSheetProps) {
+export function EditorPhotoSheet({ photo, onView, onRead, onClose }: EditorPhotoSheetProps) {
   const { photos, rotatePhoto, removePhoto, setPhotoRole } = useDraft();
+  const isShortScreen = useIsShortScreen();
   const title = `Photo ${photos.indexOf(photo) + 1} of ${photos.length}`;
   return (
     <Sheet isTitleHidden title={title} onClose={onClose}>
@@ -33,9 +39,11 @@ export function EditorPhotoSheet({ photo, onView, onClose }: EditorPhotoSheetPro
         label="View full screen"
         resizeMode="contain"
         onPress={onView}
-        className="h-60 bg-photo-backdrop"
+        className={clsx('bg-photo-backdrop', isShortScreen ? 'h-32' : 'h-60')}
       />
       <PhotoRoleChips value={photo.role} onChange={role => setPhotoRole(photo.id, role)} />
+      <ReadingAvailabilityNote />
+      <ReadWithAiButton variant="secondary" onPress={onRead} />
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );

@@ -4,14 +4,19 @@ import { View } from 'react-native';
 import { PhotoStrip } from '../../../components/PhotoStrip';
 import { Typography } from '../../../components/Typography';
 import { useCanEdit } from '../../../contexts/EntitlementContext';
-import { MAX_PHOTO_COUNT, type PhotoSource } from '../../../domain/photo';
+import { MAX_PHOTO_COUNT, type Photo, type PhotoSource } from '../../../domain/photo';
 import { AddPhotoButton } from '../../capture/AddPhotoButton';
 import { useDraft } from '../../capture/DraftContext';
 import { PhotoAccessSheet } from '../../capture/PhotoAccessNotice';
 import { PhotoLimitNote } from '../../capture/PhotoLimitNote';
 import { EditorPhotoSheet } from './EditorPhotoSheet';
 
-export function EditorPhotos({ onViewPhoto }: { onViewPhoto: (photoId: string) => void }) {
+interface EditorPhotosProps {
+  onViewPhoto: (photoId: string) => void;
+  onReadPhoto: (photo: Photo) => void;
+}
+
+export function EditorPhotos({ onViewPhoto, onReadPhoto }: EditorPhotosProps) {
   const canEdit = useCanEdit();
   const { photos, addPhotos } = useDraft();
   const [selectedPhotoId, setSelectedPhotoId] = useState<string | null>(null);
@@ -25,6 +30,11 @@ export function EditorPhotos({ onViewPhoto }: { onViewPhoto: (photoId: string) =
   function viewPhoto(photoId: string) {
     setSelectedPhotoId(null);
     onViewPhoto(photoId);
+  }
+
+  function readPhoto(photo: Photo) {
+    setSelectedPhotoId(null);
+    onReadPhoto(photo);
   }
 
   return (
@@ -62,6 +72,7 @@ export function EditorPhotos({ onViewPhoto }: { onViewPhoto: (photoId: string) =
         <EditorPhotoSheet
           photo={selectedPhoto}
           onView={() => viewPhoto(selectedPhoto.id)}
+          onRead={() => readPhoto(selectedPhoto)}
           onClose={() => setSelectedPhotoId(null)}
         />
       )}

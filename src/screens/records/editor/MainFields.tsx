@@ -6,6 +6,7 @@ import { EVENT_DATE_LABELS, KIND_LABELS, SHEEN_LABELS } from '../../../domain/re
 import { useDraft } from '../../capture/DraftContext';
 import { RecordField } from '../RecordField';
 import { CostField } from './CostField';
+import { RecordFieldPair } from './RecordFieldPair';
 import { RecordDateField, RecordSelectField, RecordTextField } from './RecordFormFields';
 import { RoomField } from './RoomField';
 
@@ -33,18 +34,18 @@ function ParentRecordField() {
 function PaintFields() {
   return (
     <>
-      <FieldPair>
+      <RecordFieldPair names={['brand', 'colorName']}>
         <RecordTextField name="brand" label="Brand" autoCapitalize="words" autoCorrect={false} />
         <RecordTextField name="colorName" label="Color name" autoCapitalize="words" />
-      </FieldPair>
-      <FieldPair>
+      </RecordFieldPair>
+      <RecordFieldPair names={['colorCode', 'sheen']}>
         <RecordTextField name="colorCode" label="Color code" isIdentifier />
         <RecordSelectField name="sheen" label="Sheen" optionLabels={SHEEN_LABELS} />
-      </FieldPair>
-      <FieldPair>
+      </RecordFieldPair>
+      <RecordFieldPair names={['model', 'serial']}>
         <RecordTextField name="model" label="Model" isIdentifier />
         <RecordTextField name="serial" label="Serial" isIdentifier />
-      </FieldPair>
+      </RecordFieldPair>
     </>
   );
 }
@@ -52,10 +53,10 @@ function PaintFields() {
 function ProductFields() {
   return (
     <>
-      <FieldPair>
+      <RecordFieldPair names={['brand', 'model']}>
         <RecordTextField name="brand" label="Brand" autoCapitalize="words" autoCorrect={false} />
         <RecordTextField name="model" label="Model" isIdentifier />
-      </FieldPair>
+      </RecordFieldPair>
       <RecordTextField name="serial" label="Serial" isIdentifier />
     </>
   );
@@ -72,10 +73,10 @@ export function MainFields() {
       </FieldPair>
       {kind === 'repair' && <ParentRecordField />}
       {kind === 'paint' ? <PaintFields /> : <ProductFields />}
-      <FieldPair>
+      <RecordFieldPair names={['eventDate', 'cost']}>
         <RecordDateField name="eventDate" label={EVENT_DATE_LABELS[kind].editor} />
         <CostField />
-      </FieldPair>
+      </RecordFieldPair>
     </>
   );
 }

@@ -14,6 +14,11 @@ import { useSingleSubmit } from '../../../hooks/useWriteMutation';
 import type { DraftScreenProps } from '../../../navigation/types';
 import { useDraft } from '../../capture/DraftContext';
 import { ReadOnlyBanner } from '../../plans/ReadOnlyBanner';
+import { ReadingConsentSheet } from '../../reading/ReadingConsentSheet';
+import { ReadingProblemAlert } from '../../reading/ReadingProblemAlert';
+import { ReadNextPhotoButton } from '../../reading/ReadNextPhotoButton';
+import { SuggestionBanner } from '../../reading/SuggestionBanner';
+import { useReadingRequest } from '../../reading/useReadingRequest';
 import { ContractorFields } from './ContractorFields';
 import { EditorPhotos } from './EditorPhotos';
 import { MainFields } from './MainFields';
@@ -52,6 +57,7 @@ function SaveButton() {
 export function RecordEditorScreen({ navigation }: DraftScreenProps<'RecordEditor'>) {
   const canEdit = useCanEdit();
   const { isNewRecord, origin, closeDraft } = useDraft();
+  const { requestReading, consentSheetProps } = useReadingRequest();
   const newRecordTitle = origin.type === 'serviceEntry' ? 'New service entry' : 'New record';
   return (
     <Screen>
@@ -61,7 +67,13 @@ export function RecordEditorScreen({ navigation }: DraftScreenProps<'RecordEdito
         onLeadingPress={closeDraft}
       />
       <FormLayout footer={canEdit ? <SaveButton /> : <ReadOnlyBanner />}>
-        <EditorPhotos onViewPhoto={photoId => navigation.navigate('DraftPhotos', { photoId })} />
+        <EditorPhotos
+          onViewPhoto={photoId => navigation.navigate('DraftPhotos', { photoId })}
+          onReadPhoto={requestReading}
+        />
+        <ReadingProblemAlert onRetry={requestReading} />
+        <ReadNextPhotoButton onPress={requestReading} />
+        <SuggestionBanner />
         <MainFields />
         <Section title="Warranty">
           <WarrantyFields />
@@ -74,6 +86,7 @@ export function RecordEditorScreen({ navigation }: DraftScreenProps<'RecordEdito
           <RecordTextField name="notes" label="Notes" multiline scrollEnabled={false} />
         </Section>
       </FormLayout>
+      {consentSheetProps && <ReadingConsentSheet {...consentSheetProps} />}
     </Screen>
   );
 }

@@ -3,9 +3,17 @@ import { DateField } from '../../../components/fields/DateField';
 import { FormTextField, type FormTextFieldProps } from '../../../components/fields/FormTextField';
 import { SelectField } from '../../../components/fields/SelectField';
 import type { RecordFormValues } from '../../../domain/recordForm';
+import { useDraft } from '../../capture/DraftContext';
+
+/** Returns the props that highlight the form field at `path` while it has an unconfirmed AI value. */
+function useSuggestionProps(path: string) {
+  const { isFieldPending, markFieldReviewed } = useDraft();
+  return isFieldPending(path) ? { onConfirmSuggestion: () => markFieldReviewed(path) } : {};
+}
 
 export function RecordTextField(props: FormTextFieldProps<RecordFormValues>) {
-  return <FormTextField<RecordFormValues> {...props} />;
+  const suggestionProps = useSuggestionProps(props.name);
+  return <FormTextField<RecordFormValues> {...props} {...suggestionProps} />;
 }
 
 interface RecordDateFieldProps {
@@ -15,12 +23,14 @@ interface RecordDateFieldProps {
 
 export function RecordDateField({ name, label }: RecordDateFieldProps) {
   const { field } = useController<RecordFormValues, typeof name>({ name });
+  const suggestionProps = useSuggestionProps(name);
   return (
     <DateField
       label={label}
       value={field.value}
       onChange={field.onChange}
       onClear={() => field.onChange(null)}
+      {...suggestionProps}
     />
   );
 }
@@ -33,8 +43,15 @@ interface RecordSelectFieldProps {
 
 export function RecordSelectField({ name, label, optionLabels }: RecordSelectFieldProps) {
   const { field } = useController<RecordFormValues, typeof name>({ name });
+  const suggestionProps = useSuggestionProps(name);
   const options = Object.entries(optionLabels).map(([value, text]) => ({ value, label: text }));
   return (
-    <SelectField label={label} options={options} value={field.value} onChange={field.onChange} />
+    <SelectField
+      label={label}
+      options={options}
+      value={field.value}
+      onChange={field.onChange}
+      {...suggestionProps}
+    />
   );
 }
