@@ -5,11 +5,12 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { createNativeAdapters } from './src/adapters/native/createNativeAdapters';
-import { nativeBilling } from './src/adapters/native/nativeBilling';
+import { createNativeBilling } from './src/adapters/native/nativeBilling';
 import { PhoneRoot } from './src/PhoneRoot';
 
 // createNativeAdapters also registers Notifee's background handler.
-const adapters = { ...createNativeAdapters(), billing: nativeBilling };
+const nativeAdapters = createNativeAdapters();
+const adapters = { ...nativeAdapters, billing: createNativeBilling(nativeAdapters) };
 
 function ReleaseRoot() {
   return createElement(PhoneRoot, { adapters });

@@ -1,6 +1,9 @@
+import { STORE_BEHAVIORS } from '../adapters/fakeBilling';
+
 /** The simulated conditions. Each is a panel control and a URL parameter; the first value is the default. */
 export const OPTION_VALUES = {
-  plan: ['none', 'trial', 'active', 'lifetime', 'expired'],
+  plan: ['none', 'trial', 'active', 'lifetime', 'expired', 'unverified'],
+  store: STORE_BEHAVIORS,
   network: ['online', 'offline'],
   camera: ['granted', 'denied', 'blocked', 'unavailable'],
   library: ['granted', 'denied', 'blocked'],

@@ -9,6 +9,7 @@ import type { MemoryFileStore } from '../adapters/memoryFileStore';
 import { generateHousehold } from '../sample/generateHousehold';
 import { loadSampleHousehold } from '../sample/loadSampleHousehold';
 import { renderSvg } from './adapters/canvasImages';
+import { createPlanEntitlement } from './adapters/previewBilling';
 import { getOption } from './optionStore';
 
 /** Fills empty storage as the `data` parameter asks. First launch remains only for empty data without a plan. */
@@ -28,7 +29,7 @@ export async function seedPreview(
   } else if (data !== 'empty') {
     await generateHousehold(database, Number(data), toCalendarDate(now));
   }
-  await cacheEntitlement(dependencies, createEntitlement(getOption('plan'), now));
+  await cacheEntitlement(dependencies, createPlanEntitlement(now));
   await updateSettings(database, {
     hasCompletedFirstLaunch: data !== 'empty' || getOption('plan') !== 'none',
   });
