@@ -3,13 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import { View } from 'react-native';
 import { InlineAlert } from '../../components/InlineAlert';
 import { useEntitlement } from '../../contexts/EntitlementContext';
-import type { ReadOnlyReason } from '../../domain/entitlement';
-
-const BANNER_TEXTS: Record<ReadOnlyReason, { title: string; message: string }> = {
-  neverStarted: { title: 'No plan yet', message: 'Start one to add records.' },
-  ended: { title: 'Your plan has ended', message: 'Your records are all here.' },
-  unverified: { title: 'Couldn’t verify your plan', message: 'Go online to edit again.' },
-};
+import { READ_ONLY_SUMMARIES } from '../../domain/planLabels';
 
 /** Says why editing is off, and links to Plans. Absent when editing is allowed. */
 export function ReadOnlyBanner({ className }: { className?: string }) {
@@ -21,7 +15,7 @@ export function ReadOnlyBanner({ className }: { className?: string }) {
       <InlineAlert
         tone="info"
         icon={Eye}
-        {...BANNER_TEXTS[readOnlyReason]}
+        {...READ_ONLY_SUMMARIES[readOnlyReason]}
         action={{ label: 'See plans', onPress: () => navigation.navigate('Plans') }}
       />
     </View>
