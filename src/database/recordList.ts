@@ -1,6 +1,13 @@
-import type { SqlExecutor, SqlValue } from '../adapters/Database';
-import type { RecordListOptions, RecordSort, RecordSummary } from '../domain/record';
+import type { SqlExecutor } from '../adapters/Database';
+import type { RecordFilter, RecordListOptions, RecordSort, RecordSummary } from '../domain/record';
 import type { PageRange } from './paging';
+import { planSearch } from './searchQuery';
+import {
+  buildMatchesTable,
+  MATCHED_RECORDS,
+  RELEVANCE_ORDER,
+  type SqlFragment,
+} from './searchRanking';
 
 const SORT_CLAUSES: Record<RecordSort, string> = {
   updated: 'record.updated_at DESC, record.row_id DESC',
@@ -17,14 +24,7 @@ const SELECT_SUMMARIES = `
   LEFT JOIN rooms ON rooms.id = record.room_id
   LEFT JOIN paint_details ON paint_details.record_id = record.id`;
 
-function buildMatchExpression(searchText = ''): string | undefined {
-  return searchText
-    .match(/[\p{L}\p{N}]+/gu)
-    ?.map(token => `"${token}"*`)
-    .join(' OR ');
-}
-
-function buildConditions(options: RecordListOptions): { sql: string; parameters: SqlValue[] } {
+function buildConditions(options: RecordFilter): SqlFragment {
   const candidates: [string, string | undefined][] = [
     ['record.kind = ?', options.kind],
     // The unary plus keeps SQLite on the sort index, so a page never sorts a whole room.
@@ -34,10 +34,6 @@ function buildConditions(options: RecordListOptions): { sql: string; parameters:
       options.tagId,
     ],
     ['record.parent_record_id IS NULL AND record.id <> ?', options.parentCandidateFor],
-    [
-      'record.row_id IN (SELECT rowid FROM record_search(?))',
-      buildMatchExpression(options.searchText),
-    ],
   ];
   const conditions = candidates.filter(
     (entry): entry is [string, string] => entry[1] !== undefined,
@@ -48,11 +44,34 @@ function buildConditions(options: RecordListOptions): { sql: string; parameters:
   };
 }
 
+async function searchRecords(
+  database: SqlExecutor,
+  { searchText = '', sort, ...filter }: RecordListOptions,
+  { limit, offset }: PageRange,
+): Promise<RecordSummary[]> {
+  const { clauses } = await planSearch(database, searchText);
+  if (clauses.length === 0) return [];
+
+  const matches = buildMatchesTable(clauses, 'self');
+  const conditions = buildConditions(filter);
+  const page = await database.query<{ rowId: number }>(
+    `${matches.sql} SELECT record.row_id AS rowId FROM ${MATCHED_RECORDS} WHERE ${conditions.sql}
+     ORDER BY ${sort ? SORT_CLAUSES[sort] : RELEVANCE_ORDER} LIMIT ? OFFSET ?`,
+    [...matches.parameters, ...conditions.parameters, limit, offset],
+  );
+  return database.query<RecordSummary>(
+    `${SELECT_SUMMARIES} JOIN json_each(?) AS page ON page.value = record.row_id ORDER BY page.key`,
+    [JSON.stringify(page.map(row => row.rowId))],
+  );
+}
+
 export function listRecords(
   database: SqlExecutor,
   options: RecordListOptions,
   { limit, offset }: PageRange,
 ): Promise<RecordSummary[]> {
+  if (options.searchText?.trim()) return searchRecords(database, options, { limit, offset });
+
   const conditions = buildConditions(options);
   const sortClause = SORT_CLAUSES[options.sort ?? 'updated'];
   // The subquery skips `offset` rows on the sort index, without running the joins for them.

@@ -1,6 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
+import { MAX_QUERY_LENGTH } from '../../domain/search/query';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
@@ -23,6 +24,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
+        maxLength={MAX_QUERY_LENGTH}
         returnKeyType="search"
         className="px-2.5 font-sans"
         {...inputProps}

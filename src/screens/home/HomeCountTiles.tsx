@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
 import pluralize from 'pluralize';
 import { Pressable, View } from 'react-native';
 import { Typography } from '../../components/Typography';
@@ -7,6 +8,7 @@ import { formatNumber } from '../../domain/text';
 import { EXPIRING_SOON_DAY_COUNT } from '../../domain/warranty';
 import type { TabRoutes } from '../../navigation/types';
 import type { ColorName } from '../../theme/colors';
+import { useIsStackedLayout } from '../../theme/layout';
 
 interface CountTileProps {
   count: number;
@@ -18,17 +20,31 @@ interface CountTileProps {
 
 function CountTile({ count, label, color, tab }: CountTileProps) {
   const navigation = useNavigation();
+  const isStacked = useIsStackedLayout();
   return (
     <Pressable
       role="button"
       aria-label={`${formatNumber(count)} ${label}`}
       onPress={() => navigation.navigate('Tabs', { screen: tab })}
-      className="flex-1 rounded-panel border border-border bg-surface px-3.5 py-3 active:bg-surface-muted"
+      className={clsx(
+        'rounded-panel border border-border bg-surface px-3.5 active:bg-surface-muted',
+        isStacked ? 'flex-row items-center gap-3 py-2' : 'flex-1 py-3',
+      )}
     >
-      <Typography variant="title" color={count > 0 ? color : 'text'}>
+      <Typography
+        variant="title"
+        color={count > 0 ? color : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="min-w-8"
+      >
         {formatNumber(count)}
       </Typography>
-      <Typography variant="caption" color="text-secondary">
+      <Typography
+        variant="caption"
+        color="text-secondary"
+        className={isStacked ? 'flex-1' : 'max-w-20'}
+      >
         {label}
       </Typography>
     </Pressable>
@@ -40,8 +56,9 @@ export function HomeCountTiles({
   expiringWarrantyCount,
   overdueTaskCount,
 }: HomeCounts) {
+  const isStacked = useIsStackedLayout();
   return (
-    <View className="flex-row gap-2.5">
+    <View className={isStacked ? 'gap-2' : 'flex-row gap-2.5'}>
       <CountTile
         count={recordCount}
         label={`${pluralize('Record', recordCount)} saved`}

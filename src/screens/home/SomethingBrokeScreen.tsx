@@ -1,10 +1,34 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SearchField } from '../../components/fields/SearchField';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
+import { normalizeLine } from '../../domain/text';
+import { ProblemExamples } from './ProblemExamples';
+import { ProblemResults } from './ProblemResults';
 
 export function SomethingBrokeScreen() {
+  const [inputText, setInputText] = useState('');
+  const searchText = normalizeLine(inputText);
   return (
-    <Screen>
-      <NavigationBar title="Something broke?" />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Screen>
+        <NavigationBar title="Something broke?" />
+        <View className="px-gutter pb-2">
+          <SearchField
+            label="Describe the problem"
+            autoFocus
+            value={inputText}
+            onChangeText={setInputText}
+          />
+        </View>
+        {searchText === '' ? (
+          <ProblemExamples onSelect={setInputText} />
+        ) : (
+          <ProblemResults searchText={searchText} />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }

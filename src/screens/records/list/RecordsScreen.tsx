@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { PaperworkIllustration } from '../../../components/artwork/PaperworkIllustration';
 import { CardSegment } from '../../../components/Card';
@@ -19,6 +19,7 @@ import { useTabContentStyle } from '../../../theme/layout';
 import { AddRecordButton } from '../../capture/AddRecordButton';
 import { ReadOnlyBanner } from '../../plans/ReadOnlyBanner';
 import { RecordFilterBar } from './RecordFilterBar';
+import { useRecordListOptions } from './useRecordListOptions';
 
 function NoRecordsView() {
   const message = useCanEdit()
@@ -48,7 +49,7 @@ export function RecordsScreen() {
   const navigation = useNavigation();
   const contentStyle = useTabContentStyle();
   const listRef = useRef<FlashListRef<RecordSummary>>(null);
-  const [options, setOptions] = useState<RecordListOptions>({});
+  const [options, setOptions] = useRecordListOptions();
   const { data: recordCount } = useRecordCount();
   const query = useRecordList(options);
   const records = query.data ?? [];

@@ -1,0 +1,92 @@
+import type { SqlExecutor } from '../adapters/Database';
+import type { MatchMode, SearchClause } from '../domain/search/clause';
+import { buildItemClauses } from '../domain/search/itemClauses';
+import { listKeywords, tokenizeQuery } from '../domain/search/query';
+import { canBeMisspelled, findCorrection, getMaxEditCount } from '../domain/search/spelling';
+import { buildTextClauses } from '../domain/search/textClauses';
+import { SEARCH_TABLES } from './searchIndex';
+
+export const MODE_TABLES: Record<MatchMode, string> = {
+  exact: SEARCH_TABLES.words,
+  prefix: SEARCH_TABLES.words,
+  stem: SEARCH_TABLES.stems,
+  substring: SEARCH_TABLES.identifiers,
+};
+
+/** Returns the FTS5 query for a clause. Each term is quoted, and tokens contain no quotes. */
+export function buildMatchExpression({
+  mode,
+  terms,
+  excludedTerms = [],
+  columns,
+}: SearchClause): string {
+  const suffix = mode === 'prefix' ? '*' : '';
+  const joinTerms = (list: string[]) => list.map(term => `"${term}"${suffix}`).join(' OR ');
+  const exclusion = excludedTerms.length > 0 ? ` NOT (${joinTerms(excludedTerms)})` : '';
+  return `{${columns.join(' ')}}: ((${joinTerms(terms)})${exclusion})`;
+}
+
+/** Returns the `clauses` that match at least one record. */
+async function filterMatchingClauses(database: SqlExecutor, clauses: SearchClause[]) {
+  const tableCases = Object.values(SEARCH_TABLES).map(
+    table => `WHEN '${table}' THEN EXISTS (SELECT 1 FROM ${table}(value ->> 1))`,
+  );
+  const rows = await database.query<{ clauseIndex: number }>(
+    `SELECT key AS clauseIndex FROM json_each(?) WHERE CASE value ->> 0 ${tableCases.join(' ')} END`,
+    [
+      JSON.stringify(
+        clauses.map(clause => [MODE_TABLES[clause.mode], buildMatchExpression(clause)]),
+      ),
+    ],
+  );
+  return rows.flatMap(row => clauses[row.clauseIndex] ?? []);
+}
+
+/** Returns the indexed words with the first letter of `word` and a similar length. */
+async function listSimilarWords(database: SqlExecutor, word: string): Promise<string[]> {
+  const [row] = await database.query<{ words: string | null }>(
+    `SELECT group_concat(term, ' ') AS words FROM record_search_terms
+     WHERE term >= char(unicode(?1)) AND term < char(unicode(?1) + 1)
+       AND abs(length(term) - length(?1)) <= ?2 AND term NOT GLOB '*[0-9]*'`,
+    [word, getMaxEditCount(word)],
+  );
+  return row?.words?.split(' ') ?? [];
+}
+
+/** Returns the corrections of the keywords that none of `matchingClauses` covers. */
+async function findCorrections(
+  database: SqlExecutor,
+  tokens: string[],
+  matchingClauses: SearchClause[],
+) {
+  const corrections = new Map<string, string>();
+  for (const keyword of listKeywords(tokens)) {
+    const hasHit = matchingClauses.some(clause => clause.weights.has(keyword));
+    if (hasHit || !canBeMisspelled(keyword, keyword === tokens.at(-1))) continue;
+    const correction = findCorrection(keyword, await listSimilarWords(database, keyword));
+    if (correction) corrections.set(keyword, correction);
+  }
+  return corrections;
+}
+
+export interface SearchPlan {
+  clauses: SearchClause[];
+  /** The words that replaced misspelled ones. */
+  corrections: string[];
+}
+
+/** Turns `searchText` into clauses. Spelling is corrected only for words that match nothing. */
+export async function planSearch(database: SqlExecutor, searchText: string): Promise<SearchPlan> {
+  let tokens = tokenizeQuery(searchText);
+  let textClauses = await filterMatchingClauses(database, buildTextClauses(tokens));
+  const corrections = await findCorrections(database, tokens, textClauses);
+  if (corrections.size > 0) {
+    tokens = tokens.map(token => corrections.get(token) ?? token);
+    textClauses = await filterMatchingClauses(database, buildTextClauses(tokens));
+  }
+  const indexedKeywords = textClauses.flatMap(({ mode, terms }) => (mode === 'exact' ? terms : []));
+  return {
+    clauses: [...textClauses, ...buildItemClauses(tokens, indexedKeywords)],
+    corrections: [...corrections.values()],
+  };
+}

@@ -1,0 +1,90 @@
+import type { SqlValue } from '../adapters/Database';
+import {
+  APPLIANCE_BONUS,
+  listClauseKeywords,
+  MAX_LINKED_REPAIR_WEIGHT,
+  PRIMARY_COLUMN_WEIGHT,
+  PRIMARY_COLUMNS,
+  type SearchClause,
+} from '../domain/search/clause';
+import { buildMatchExpression, MODE_TABLES } from './searchQuery';
+
+export interface SqlFragment {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+export const MATCHED_RECORDS =
+  'matches CROSS JOIN records AS record ON record.row_id = matches.subject_row_id';
+
+/**
+ * Orders `MATCHED_RECORDS` by score. A tie goes to the item that the query
+ * names first, then to the typed words, the likelier item, the shorter title and the newer record.
+ */
+export const RELEVANCE_ORDER = `
+  round(1000 * (matches.hit_score + (record.kind = 'appliance') * ${APPLIANCE_BONUS})) DESC,
+  matches.name_priority DESC, matches.text_score DESC, matches.inference_priority DESC,
+  length(record.title), record.row_id DESC`;
+
+/** Splits `clause` into one clause for each column weight. */
+function splitByColumnWeight(clause: SearchClause) {
+  const primaryColumns = clause.columns.filter(column => PRIMARY_COLUMNS.includes(column));
+  const otherColumns = clause.columns.filter(column => !PRIMARY_COLUMNS.includes(column));
+  return [
+    { ...clause, columns: primaryColumns, columnWeight: PRIMARY_COLUMN_WEIGHT },
+    { ...clause, columns: otherColumns, columnWeight: 1 },
+  ].filter(({ columns }) => columns.length > 0);
+}
+
+/** Selects `subject_row_id`, the record that a hit counts toward, and the hit's `multiplier`. */
+const SUBJECT_QUERIES = {
+  self: 'SELECT hits.*, hit_row_id AS subject_row_id, column_weight AS multiplier FROM hits',
+  parent: `
+    SELECT hits.*, coalesce(parent.row_id, hit_row_id) AS subject_row_id,
+      iif(parent.row_id IS NULL, column_weight, min(column_weight, ${MAX_LINKED_REPAIR_WEIGHT}))
+        AS multiplier
+    FROM hits
+    CROSS JOIN records AS record ON record.row_id = hit_row_id
+    LEFT JOIN records AS parent ON parent.id = record.parent_record_id`,
+};
+
+/**
+ * Returns a WITH clause that defines `matches`, one scored row for each matching record.
+ * `repairSubject` says where the hits of a linked repair count. `clauses` must not be empty.
+ */
+export function buildMatchesTable(
+  clauses: SearchClause[],
+  repairSubject: keyof typeof SUBJECT_QUERIES,
+): SqlFragment {
+  const keywords = listClauseKeywords(clauses);
+  const weightColumns = keywords.map((_keyword, index) => `weight_${index}`);
+  const clauseRows = clauses
+    .flatMap(splitByColumnWeight)
+    .map((clause, index, allClauses) => [
+      MODE_TABLES[clause.mode],
+      buildMatchExpression(clause),
+      clause.columnWeight,
+      clause.source,
+      allClauses.length - index,
+      ...keywords.map(keyword => clause.weights.get(keyword) ?? 0),
+    ]);
+  const hitQueries = [...new Set(clauses.map(clause => MODE_TABLES[clause.mode]))].map(
+    table => `SELECT clauses.*, ${table}.rowid AS hit_row_id
+      FROM clauses CROSS JOIN ${table}(expression) WHERE table_name = '${table}'`,
+  );
+  return {
+    sql: `WITH
+      clauses (table_name, expression, column_weight, source, priority, ${weightColumns.join(', ')})
+        AS (VALUES ${clauseRows.map(row => `(${row.map(() => '?').join(', ')})`).join(', ')}),
+      hits AS (${hitQueries.join(' UNION ALL ')}),
+      matches AS (
+        SELECT subject_row_id,
+          ${weightColumns.map(column => `max(${column} * multiplier)`).join(' + ')} AS hit_score,
+          max((source = 'name') * priority) AS name_priority,
+          sum((source = 'text') * multiplier) AS text_score,
+          max((source = 'inference') * priority) AS inference_priority
+        FROM (${SUBJECT_QUERIES[repairSubject]}) GROUP BY subject_row_id
+      )`,
+    parameters: clauseRows.flat(),
+  };
+}

@@ -1,0 +1,83 @@
+import {
+  ALL_COLUMNS,
+  assignWeight,
+  HIT_WEIGHTS,
+  PRIMARY_COLUMNS,
+  type MatchMode,
+  type SearchClause,
+} from './clause';
+import { isVocabularyWord } from './householdItems';
+import { listKeywords } from './query';
+import { isStopWord } from './stopWords';
+import { hasDigit, isUnspacedScript } from './tokenize';
+
+/** The trigram index cannot find a shorter part, and most records contain any shorter prefix. */
+export const MIN_FRAGMENT_LENGTH = 3;
+
+function createClause(
+  mode: MatchMode,
+  term: string,
+  weight: number,
+  keywords = [term],
+): SearchClause {
+  return {
+    source: 'text',
+    mode,
+    terms: [term],
+    columns: ALL_COLUMNS,
+    weights: assignWeight(keywords, weight),
+  };
+}
+
+function createPrefixClause(prefix: string, keywords = [prefix]): SearchClause {
+  return prefix.length >= MIN_FRAGMENT_LENGTH
+    ? createClause('prefix', prefix, HIT_WEIGHTS.prefix, keywords)
+    : {
+        ...createClause('prefix', prefix, HIT_WEIGHTS.shortPrefix, keywords),
+        columns: PRIMARY_COLUMNS,
+      };
+}
+
+function buildKeywordClauses(keyword: string, isLast: boolean): SearchClause[] {
+  const clauses = [createClause('exact', keyword, HIT_WEIGHTS.exact)];
+  if (isUnspacedScript(keyword)) return clauses;
+
+  if (!hasDigit(keyword)) clauses.push(createClause('stem', keyword, HIT_WEIGHTS.inflection));
+  if (isLast) clauses.push(createPrefixClause(keyword));
+  if (keyword.length >= MIN_FRAGMENT_LENGTH && !isVocabularyWord(keyword))
+    clauses.push(createClause('substring', keyword, HIT_WEIGHTS.identifierPart));
+  return clauses;
+}
+
+/** Matches two adjacent tokens as one word: "dish washer" finds "Dishwasher". */
+function buildCompoundClauses(first: string, second: string, isLast: boolean): SearchClause[] {
+  const compound = first + second;
+  const keywords = listKeywords([first, second]);
+  if (keywords.length === 0 || isUnspacedScript(first)) return [];
+  if (hasDigit(compound) && compound.length >= MIN_FRAGMENT_LENGTH)
+    return [createClause('substring', compound, HIT_WEIGHTS.compound, keywords)];
+
+  const clauses = [createClause('stem', compound, HIT_WEIGHTS.compound, keywords)];
+  if (isLast && !isStopWord(first)) clauses.push(createPrefixClause(compound, keywords));
+  return clauses;
+}
+
+/** Returns the clauses that match `tokens` themselves, without the vocabulary's meanings. */
+export function buildTextClauses(tokens: string[]): SearchClause[] {
+  if (tokens.length === 0) return [];
+  const keywords = listKeywords(tokens);
+  if (keywords.length === 0) {
+    // Stop words alone can be a title ("Will"), the start of one ("the") or part of a serial.
+    return [
+      createPrefixClause(tokens.join(' ')),
+      createClause('substring', tokens.join(''), HIT_WEIGHTS.identifierPart),
+    ];
+  }
+  return [
+    ...keywords.flatMap(keyword => buildKeywordClauses(keyword, keyword === tokens.at(-1))),
+    ...tokens.flatMap((token, index) => {
+      const nextToken = tokens[index + 1];
+      return nextToken ? buildCompoundClauses(token, nextToken, index + 2 === tokens.length) : [];
+    }),
+  ];
+}
