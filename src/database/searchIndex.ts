@@ -41,9 +41,9 @@ function serializeRows(records: IndexedRecord[], extractTerms: TermExtractor): s
   return JSON.stringify(rows);
 }
 
-function insertRows(transaction: SqlExecutor, table: string, serializedRows: string) {
+function upsertRows(transaction: SqlExecutor, table: string, serializedRows: string) {
   return transaction.execute(
-    `INSERT INTO ${table} (rowid, title, product, details)
+    `INSERT OR REPLACE INTO ${table} (rowid, title, product, details)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
     [serializedRows],
   );
@@ -77,10 +77,9 @@ async function indexBatch(transaction: SqlExecutor, recordIds: string[]) {
   );
   const records = rows.map(addImpliedTitleWord);
   const wordRows = serializeRows(records, listIndexTerms);
-  await removeFromIndex(transaction, recordIds);
-  await insertRows(transaction, SEARCH_TABLES.words, wordRows);
-  await insertRows(transaction, SEARCH_TABLES.stems, wordRows);
-  await insertRows(transaction, SEARCH_TABLES.identifiers, serializeRows(records, listIdentifiers));
+  await upsertRows(transaction, SEARCH_TABLES.words, wordRows);
+  await upsertRows(transaction, SEARCH_TABLES.stems, wordRows);
+  await upsertRows(transaction, SEARCH_TABLES.identifiers, serializeRows(records, listIdentifiers));
 }
 
 /** Call in the transaction that changed the records, their room names or their tag names. */

@@ -3,7 +3,7 @@ import type { MatchMode, SearchClause } from '../domain/search/clause';
 import { buildItemClauses } from '../domain/search/itemClauses';
 import { listKeywords, tokenizeQuery } from '../domain/search/query';
 import { canBeMisspelled, findCorrection, getMaxEditCount } from '../domain/search/spelling';
-import { buildTextClauses } from '../domain/search/textClauses';
+import { buildTextClauses, isExactVariant } from '../domain/search/textClauses';
 import { SEARCH_TABLES } from './searchIndex';
 
 export const MODE_TABLES: Record<MatchMode, string> = {
@@ -26,20 +26,29 @@ export function buildMatchExpression({
   return `{${columns.join(' ')}}: ((${joinTerms(terms)})${exclusion})`;
 }
 
-/** Returns the `clauses` that match at least one record. */
-async function filterMatchingClauses(database: SqlExecutor, clauses: SearchClause[]) {
+async function countMatches(database: SqlExecutor, clauses: SearchClause[]) {
   const tableCases = Object.values(SEARCH_TABLES).map(
-    table => `WHEN '${table}' THEN EXISTS (SELECT 1 FROM ${table}(value ->> 1))`,
+    table => `WHEN '${table}' THEN (SELECT count(*) FROM ${table}(value ->> 1))`,
   );
-  const rows = await database.query<{ clauseIndex: number }>(
-    `SELECT key AS clauseIndex FROM json_each(?) WHERE CASE value ->> 0 ${tableCases.join(' ')} END`,
-    [
-      JSON.stringify(
-        clauses.map(clause => [MODE_TABLES[clause.mode], buildMatchExpression(clause)]),
-      ),
-    ],
+  const lookups = clauses.map(clause => [MODE_TABLES[clause.mode], buildMatchExpression(clause)]);
+  const rows = await database.query<{ matchCount: number }>(
+    `SELECT CASE value ->> 0 ${tableCases.join(' ')} END AS matchCount FROM json_each(?) ORDER BY key`,
+    [JSON.stringify(lookups)],
   );
-  return rows.flatMap(row => clauses[row.clauseIndex] ?? []);
+  return rows.map(row => row.matchCount);
+}
+
+/**
+ * Returns the text clauses of `tokens` that add a match. Scoring costs far more per row than
+ * counting, and a word's stem and prefix mostly match only the records that the word does.
+ */
+async function selectTextClauses(database: SqlExecutor, tokens: string[]) {
+  const clauses = buildTextClauses(tokens);
+  const matchCounts = await countMatches(database, clauses);
+  return clauses.filter((clause, index) => {
+    const exactIndex = clauses.findIndex(other => isExactVariant(other, clause));
+    return (matchCounts[index] ?? 0) > (matchCounts[exactIndex] ?? 0);
+  });
 }
 
 /** Returns the indexed words with the first letter of `word` and a similar length. */
@@ -78,11 +87,11 @@ export interface SearchPlan {
 /** Turns `searchText` into clauses. Spelling is corrected only for words that match nothing. */
 export async function planSearch(database: SqlExecutor, searchText: string): Promise<SearchPlan> {
   let tokens = tokenizeQuery(searchText);
-  let textClauses = await filterMatchingClauses(database, buildTextClauses(tokens));
+  let textClauses = await selectTextClauses(database, tokens);
   const corrections = await findCorrections(database, tokens, textClauses);
   if (corrections.size > 0) {
     tokens = tokens.map(token => corrections.get(token) ?? token);
-    textClauses = await filterMatchingClauses(database, buildTextClauses(tokens));
+    textClauses = await selectTextClauses(database, tokens);
   }
   const indexedKeywords = textClauses.flatMap(({ mode, terms }) => (mode === 'exact' ? terms : []));
   return {

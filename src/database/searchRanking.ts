@@ -1,10 +1,9 @@
 import type { SqlValue } from '../adapters/Database';
 import {
   APPLIANCE_BONUS,
+  getColumnWeight,
   listClauseKeywords,
   MAX_LINKED_REPAIR_WEIGHT,
-  PRIMARY_COLUMN_WEIGHT,
-  PRIMARY_COLUMNS,
   type SearchClause,
 } from '../domain/search/clause';
 import { buildMatchExpression, MODE_TABLES } from './searchQuery';
@@ -23,18 +22,9 @@ export const MATCHED_RECORDS =
  */
 export const RELEVANCE_ORDER = `
   round(1000 * (matches.hit_score + (record.kind = 'appliance') * ${APPLIANCE_BONUS})) DESC,
-  matches.name_priority DESC, matches.text_score DESC, matches.inference_priority DESC,
+  matches.name_priority DESC, matches.exact_score DESC, matches.text_score DESC,
+  matches.inference_priority DESC,
   length(record.title), record.row_id DESC`;
-
-/** Splits `clause` into one clause for each column weight. */
-function splitByColumnWeight(clause: SearchClause) {
-  const primaryColumns = clause.columns.filter(column => PRIMARY_COLUMNS.includes(column));
-  const otherColumns = clause.columns.filter(column => !PRIMARY_COLUMNS.includes(column));
-  return [
-    { ...clause, columns: primaryColumns, columnWeight: PRIMARY_COLUMN_WEIGHT },
-    { ...clause, columns: otherColumns, columnWeight: 1 },
-  ].filter(({ columns }) => columns.length > 0);
-}
 
 /** Selects `subject_row_id`, the record that a hit counts toward, and the hit's `multiplier`. */
 const SUBJECT_QUERIES = {
@@ -58,31 +48,33 @@ export function buildMatchesTable(
 ): SqlFragment {
   const keywords = listClauseKeywords(clauses);
   const weightColumns = keywords.map((_keyword, index) => `weight_${index}`);
-  const clauseRows = clauses
-    .flatMap(splitByColumnWeight)
-    .map((clause, index, allClauses) => [
-      MODE_TABLES[clause.mode],
-      buildMatchExpression(clause),
-      clause.columnWeight,
-      clause.source,
-      allClauses.length - index,
-      ...keywords.map(keyword => clause.weights.get(keyword) ?? 0),
-    ]);
+  const clauseRows = clauses.map((clause, index) => [
+    MODE_TABLES[clause.mode],
+    buildMatchExpression(clause),
+    getColumnWeight(clause),
+    Number(clause.mode === 'exact'),
+    Number(clause.source === 'text'),
+    clause.source === 'name' ? clauses.length - index : 0,
+    clause.source === 'inference' ? clauses.length - index : 0,
+    ...keywords.map(keyword => clause.weights.get(keyword) ?? 0),
+  ]);
   const hitQueries = [...new Set(clauses.map(clause => MODE_TABLES[clause.mode]))].map(
     table => `SELECT clauses.*, ${table}.rowid AS hit_row_id
       FROM clauses CROSS JOIN ${table}(expression) WHERE table_name = '${table}'`,
   );
   return {
     sql: `WITH
-      clauses (table_name, expression, column_weight, source, priority, ${weightColumns.join(', ')})
+      clauses (table_name, expression, column_weight, is_exact, is_text, name_priority,
+        inference_priority, ${weightColumns.join(', ')})
         AS (VALUES ${clauseRows.map(row => `(${row.map(() => '?').join(', ')})`).join(', ')}),
       hits AS (${hitQueries.join(' UNION ALL ')}),
       matches AS (
         SELECT subject_row_id,
           ${weightColumns.map(column => `max(${column} * multiplier)`).join(' + ')} AS hit_score,
-          max((source = 'name') * priority) AS name_priority,
-          sum((source = 'text') * multiplier) AS text_score,
-          max((source = 'inference') * priority) AS inference_priority
+          max(name_priority) AS name_priority,
+          sum(is_exact * multiplier) AS exact_score,
+          sum(is_text * multiplier) AS text_score,
+          max(inference_priority) AS inference_priority
         FROM (${SUBJECT_QUERIES[repairSubject]}) GROUP BY subject_row_id
       )`,
     parameters: clauseRows.flat(),

@@ -13,15 +13,16 @@ export interface SearchClause {
   /** Any of these matches, unless one of `excludedTerms` does too. */
   terms: string[];
   excludedTerms?: string[];
+  /** All of the same weight. */
   columns: SearchColumn[];
   /** From 0 to 1, by keyword. */
   weights: Map<string, number>;
 }
 
 export const PRIMARY_COLUMNS: SearchColumn[] = ['title', 'product'];
-export const ALL_COLUMNS: SearchColumn[] = [...PRIMARY_COLUMNS, 'details'];
+export const DETAIL_COLUMNS: SearchColumn[] = ['details'];
 
-export const PRIMARY_COLUMN_WEIGHT = 3;
+const PRIMARY_COLUMN_WEIGHT = 3;
 export const APPLIANCE_BONUS = 1;
 /** With the appliance bonus, a hit in a linked repair stays below a hit in another record's title. */
 export const MAX_LINKED_REPAIR_WEIGHT = 1.5;
@@ -47,6 +48,10 @@ export const HIT_WEIGHTS = {
 
 /** Scales the weights of an item for its related items, such as a range for "oven". */
 export const RELATED_ITEM_FACTOR = 0.8;
+
+export function getColumnWeight({ columns }: SearchClause): number {
+  return columns.includes('details') ? 1 : PRIMARY_COLUMN_WEIGHT;
+}
 
 export function assignWeight(keywords: string[], weight: number): Map<string, number> {
   return new Map(keywords.map(keyword => [keyword, weight]));

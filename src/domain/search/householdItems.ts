@@ -26,18 +26,18 @@ function getLookupKey(name: string): string {
   return name.replaceAll(' ', '').replace(/([cs]h|ss|x)es$|([^s])s$/, '$1$2');
 }
 
-const ITEMS: HouseholdItem[] = VOCABULARY.map(({ names, related, symptoms }) => ({
+export const HOUSEHOLD_ITEMS: HouseholdItem[] = VOCABULARY.map(({ names, related, symptoms }) => ({
   names: splitList(names),
   relatedNames: splitList(related),
   symptoms: splitList(symptoms),
 }));
 
-const NAMES = ITEMS.flatMap(item =>
+const NAMES = HOUSEHOLD_ITEMS.flatMap(item =>
   item.names.map(name => ({ item, name, key: getLookupKey(name) })),
 );
 const ITEMS_BY_KEY = new Map(NAMES.map(({ key, item }) => [key, item]));
 
-const SYMPTOMS = ITEMS.flatMap(item =>
+const SYMPTOMS = HOUSEHOLD_ITEMS.flatMap(item =>
   item.symptoms.map(symptom => ({ item, stems: symptom.split(' ').map(stemmer) })),
 );
 
@@ -55,7 +55,7 @@ export const NAME_WORDS = [
 ];
 
 export const SYMPTOM_WORDS = [
-  ...new Set(ITEMS.flatMap(item => item.symptoms.flatMap(symptom => symptom.split(' ')))),
+  ...new Set(HOUSEHOLD_ITEMS.flatMap(item => item.symptoms.flatMap(symptom => symptom.split(' ')))),
 ];
 
 const NAME_WORD_KEYS = new Set(NAME_WORDS.map(getLookupKey));

@@ -52,11 +52,12 @@ function findBestField(
 
 /** Returns a function that finds where a record or its repairs hold the keywords that its title lacks. */
 export function createExcerptFinder(clauses: SearchClause[]) {
-  const keywords = listClauseKeywords(clauses);
   // An item's title clause also covers symptoms, which the title does not state.
-  const matchKeywords = createKeywordMatcher(
-    clauses.filter(({ source, columns }) => source === 'text' || !columns.includes('title')),
+  const literalClauses = clauses.filter(
+    ({ source, columns }) => source === 'text' || !columns.includes('title'),
   );
+  const keywords = listClauseKeywords(literalClauses);
+  const matchKeywords = createKeywordMatcher(literalClauses);
 
   return (record: SearchableRecord, repairs: SearchableRecord[]): MatchExcerpt | null => {
     const titleKeywords = matchKeywords(record.title, 'title');
@@ -68,7 +69,9 @@ export function createExcerptFinder(clauses: SearchClause[]) {
     return {
       field,
       isInLinkedRepair: source !== record,
-      segments: buildSegments(text, word => matchKeywords(word, field).length > 0),
+      segments: buildSegments(text, word =>
+        matchKeywords(word, field).some(keyword => remainingKeywords.includes(keyword)),
+      ),
     };
   };
 }

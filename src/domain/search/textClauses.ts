@@ -1,6 +1,6 @@
 import {
-  ALL_COLUMNS,
   assignWeight,
+  DETAIL_COLUMNS,
   HIT_WEIGHTS,
   PRIMARY_COLUMNS,
   type MatchMode,
@@ -14,38 +14,38 @@ import { hasDigit, isUnspacedScript } from './tokenize';
 /** The trigram index cannot find a shorter part, and most records contain any shorter prefix. */
 export const MIN_FRAGMENT_LENGTH = 3;
 
-function createClause(
+/** Returns one clause for each column weight. */
+function createClauses(
   mode: MatchMode,
   term: string,
   weight: number,
   keywords = [term],
-): SearchClause {
-  return {
+): SearchClause[] {
+  return [PRIMARY_COLUMNS, DETAIL_COLUMNS].map(columns => ({
     source: 'text',
     mode,
     terms: [term],
-    columns: ALL_COLUMNS,
+    columns,
     weights: assignWeight(keywords, weight),
-  };
+  }));
 }
 
-function createPrefixClause(prefix: string, keywords = [prefix]): SearchClause {
-  return prefix.length >= MIN_FRAGMENT_LENGTH
-    ? createClause('prefix', prefix, HIT_WEIGHTS.prefix, keywords)
-    : {
-        ...createClause('prefix', prefix, HIT_WEIGHTS.shortPrefix, keywords),
-        columns: PRIMARY_COLUMNS,
-      };
+function createPrefixClauses(prefix: string, keywords = [prefix]): SearchClause[] {
+  if (prefix.length >= MIN_FRAGMENT_LENGTH)
+    return createClauses('prefix', prefix, HIT_WEIGHTS.prefix, keywords);
+  return createClauses('prefix', prefix, HIT_WEIGHTS.shortPrefix, keywords).filter(
+    clause => clause.columns === PRIMARY_COLUMNS,
+  );
 }
 
 function buildKeywordClauses(keyword: string, isLast: boolean): SearchClause[] {
-  const clauses = [createClause('exact', keyword, HIT_WEIGHTS.exact)];
+  const clauses = createClauses('exact', keyword, HIT_WEIGHTS.exact);
   if (isUnspacedScript(keyword)) return clauses;
 
-  if (!hasDigit(keyword)) clauses.push(createClause('stem', keyword, HIT_WEIGHTS.inflection));
-  if (isLast) clauses.push(createPrefixClause(keyword));
+  if (!hasDigit(keyword)) clauses.push(...createClauses('stem', keyword, HIT_WEIGHTS.inflection));
+  if (isLast) clauses.push(...createPrefixClauses(keyword));
   if (keyword.length >= MIN_FRAGMENT_LENGTH && !isVocabularyWord(keyword))
-    clauses.push(createClause('substring', keyword, HIT_WEIGHTS.identifierPart));
+    clauses.push(...createClauses('substring', keyword, HIT_WEIGHTS.identifierPart));
   return clauses;
 }
 
@@ -55,10 +55,10 @@ function buildCompoundClauses(first: string, second: string, isLast: boolean): S
   const keywords = listKeywords([first, second]);
   if (keywords.length === 0 || isUnspacedScript(first)) return [];
   if (hasDigit(compound) && compound.length >= MIN_FRAGMENT_LENGTH)
-    return [createClause('substring', compound, HIT_WEIGHTS.compound, keywords)];
+    return createClauses('substring', compound, HIT_WEIGHTS.compound, keywords);
 
-  const clauses = [createClause('stem', compound, HIT_WEIGHTS.compound, keywords)];
-  if (isLast && !isStopWord(first)) clauses.push(createPrefixClause(compound, keywords));
+  const clauses = createClauses('stem', compound, HIT_WEIGHTS.compound, keywords);
+  if (isLast && !isStopWord(first)) clauses.push(...createPrefixClauses(compound, keywords));
   return clauses;
 }
 
@@ -69,8 +69,8 @@ export function buildTextClauses(tokens: string[]): SearchClause[] {
   if (keywords.length === 0) {
     // Stop words alone can be a title ("Will"), the start of one ("the") or part of a serial.
     return [
-      createPrefixClause(tokens.join(' ')),
-      createClause('substring', tokens.join(''), HIT_WEIGHTS.identifierPart),
+      ...createPrefixClauses(tokens.join(' ')),
+      ...createClauses('substring', tokens.join(''), HIT_WEIGHTS.identifierPart),
     ];
   }
   return [
@@ -80,4 +80,14 @@ export function buildTextClauses(tokens: string[]): SearchClause[] {
       return nextToken ? buildCompoundClauses(token, nextToken, index + 2 === tokens.length) : [];
     }),
   ];
+}
+
+/** True if `candidate` is the exact form of the stem or prefix `clause`, and so matches a subset. */
+export function isExactVariant(candidate: SearchClause, clause: SearchClause): boolean {
+  return (
+    candidate.mode === 'exact' &&
+    (clause.mode === 'stem' || clause.mode === 'prefix') &&
+    candidate.terms[0] === clause.terms[0] &&
+    candidate.columns === clause.columns
+  );
 }
