@@ -1,4 +1,5 @@
 import { setHours } from 'date-fns/setHours';
+import { subDays } from 'date-fns/subDays';
 import {
   addInterval,
   formatDate,
@@ -43,8 +44,8 @@ export const MAX_REMINDER_COUNT = 48;
 export const WARRANTY_NOTICE_DAY_COUNTS = [7, 30];
 const REMINDER_HOUR = 9;
 
-function getTriggerTime(date: CalendarDate): number {
-  return setHours(toLocalTime(date), REMINDER_HOUR).getTime();
+function getTriggerTime(deadline: CalendarDate, noticeDayCount = 0): number {
+  return setHours(subDays(toLocalTime(deadline), noticeDayCount), REMINDER_HOUR).getTime();
 }
 
 /** Returns the first date whose reminders trigger after `time`. */
@@ -71,7 +72,7 @@ function createWarrantyReminder(
     id: `warranty-${id}-${dayCount}`,
     title: `Warranty ends in ${formatCount(dayCount, 'day')}`,
     body: `${title} is covered through ${formatDate(warrantyExpires)}.`,
-    triggerTime: getTriggerTime(addInterval(warrantyExpires, { value: -dayCount, unit: 'day' })),
+    triggerTime: getTriggerTime(warrantyExpires, dayCount),
     target: { type: 'warranty', recordId: id },
   };
 }

@@ -28,15 +28,19 @@ export function useReminderReconciliation(): void {
   }, [dependencies, startReconciliation]);
 }
 
-/** Opens after the first save that leaves a deadline to remind the user of. */
+/** Opens after the first save that leaves a deadline to remind the user of, until the user decides. */
 export function useReminderPrompt() {
   const dependencies = useDependencies();
-  const [isOpen, setIsOpen] = useState(false);
+  const status = useReminderStatus();
+  const [isRequested, setIsRequested] = useState(false);
   useMutationSuccessListener(() => {
     // The next save retries a failed check.
-    shouldPromptForReminders(dependencies).then(setIsOpen, () => undefined);
+    shouldPromptForReminders(dependencies).then(setIsRequested, () => undefined);
   }, SAVE_MUTATION_KEY);
-  return { isOpen, closePrompt: () => setIsOpen(false) };
+  return {
+    isOpen: isRequested && status === 'undetermined',
+    closePrompt: () => setIsRequested(false),
+  };
 }
 
 /** Refetches on foreground, because the permission changes in the system settings. */

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PAGE_SIZE } from '../../src/database/paging';
 import { toCalendarDate } from '../../src/domain/calendarDate';
 import { completeTask } from '../../src/services/tasks/completeTask';
 import { setTaskActive } from '../../src/services/tasks/editTask';
@@ -187,6 +188,25 @@ describe('list', () => {
         'Task, Every month, Due Jan 15, 2028',
       ]),
     );
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    for (let index = 0; index <= PAGE_SIZE; index++)
+      await addTask(device, { title: `Task ${index}` });
+    await openMaintenance();
+    await screen.findByText('Task 0');
+
+    await runAndSettle(() =>
+      fireEvent.scroll(screen.getByTestId('task-list'), {
+        nativeEvent: {
+          contentOffset: { x: 0, y: 2500 },
+          contentSize: { width: 390, height: 3100 },
+          layoutMeasurement: { width: 390, height: 900 },
+        },
+      }),
+    );
+
+    expect(await screen.findByText(`Task ${PAGE_SIZE}`)).toBeOnTheScreen();
   });
 
   it('regroups when the app returns on a later day', async () => {

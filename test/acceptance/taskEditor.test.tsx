@@ -129,7 +129,5 @@ it('adds a linked task from a record and lists it there', async () => {
   await typeText('Title', 'Clean filter');
   await saveAndOpenDetail('Dishwasher');
 
-  expect(
-    await screen.findByLabelText('Clean filter, Dishwasher · Every month, Due today'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Clean filter, Every month, Due today')).toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ test('task list and detail', async ({ app, page, captureScreen }) => {
   await app.pressButton('Pause');
   await captureScreen('task-detail-paused');
   await app.pressButton('More');
+  await app.waitForAnimations();
   await app.pressButton('Delete');
   await captureScreen('task-delete');
   await app.dismissSheet();

@@ -15,7 +15,7 @@ function RecordTaskList({ recordId }: { recordId: string }) {
   return (
     <CardList>
       {query.data.map(task => (
-        <TaskRow key={task.id} task={task} onPrimaryAction={runPrimaryAction} />
+        <TaskRow key={task.id} task={task} isRecordHidden onPrimaryAction={runPrimaryAction} />
       ))}
     </CardList>
   );

@@ -21,15 +21,16 @@ const STATUS_COLORS: Record<TaskStatus, ColorName> = {
 
 interface TaskRowProps {
   task: MaintenanceTask;
+  isRecordHidden?: boolean;
   onPrimaryAction: (task: MaintenanceTask) => void;
 }
 
-export function TaskRow({ task, onPrimaryAction }: TaskRowProps) {
+export function TaskRow({ task, isRecordHidden, onPrimaryAction }: TaskRowProps) {
   const navigation = useNavigation();
   const today = useToday();
   const canEdit = useCanEdit();
   const isStacked = useIsStackedLayout();
-  const subtitle = joinParts([task.recordTitle, formatInterval(task.interval)]);
+  const subtitle = joinParts([!isRecordHidden && task.recordTitle, formatInterval(task.interval)]);
   const statusText = task.isActive ? formatDueDate(task.nextDue, today) : 'Paused';
   const actionLabel = getPrimaryActionLabel(task);
 
