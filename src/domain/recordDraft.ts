@@ -5,7 +5,7 @@ import type { RecordFormValues } from './recordForm';
 import { replaceFieldValue, type Suggestion } from './suggestion';
 
 export interface DraftPhoto extends Photo {
-  /** The role that a new photo started with. Absent once the user has chosen one. */
+  /** The role that the photo got by default. Absent once the user has chosen one. */
   defaultRole?: PhotoRole;
 }
 

@@ -4,7 +4,8 @@ import type { SqlExecutor } from '../../adapters/Database';
 import { getRecordDetail } from '../../database/recordDetail';
 import { getSettings } from '../../database/settings';
 import { toCalendarDate } from '../../domain/calendarDate';
-import type { DraftOrigin, RecordDraft } from '../../domain/recordDraft';
+import type { Photo } from '../../domain/photo';
+import type { DraftOrigin, DraftPhoto, RecordDraft } from '../../domain/recordDraft';
 import {
   createEmptyFormValues,
   toFormValues,
@@ -26,6 +27,11 @@ export async function loadBaseline(
 
   const { defaultCurrency } = await getSettings(database);
   return { recordId: null, values: createEmptyFormValues(defaultCurrency), photos: [] };
+}
+
+/** A saved label may be a receipt whose role was never changed. Any other saved role stays. */
+function markDefaultRole(photo: Photo): DraftPhoto {
+  return photo.role === 'label' ? { ...photo, defaultRole: 'label' } : photo;
 }
 
 async function createNewDraft(
@@ -77,7 +83,7 @@ export async function openDraft(
     case 'edit': {
       const baseline = await loadBaseline(database, origin.recordId);
       if (baseline.recordId === null) throw new RecordNotFoundError(origin.recordId);
-      return { ...baseline, id: createUuid() };
+      return { ...baseline, id: createUuid(), photos: baseline.photos.map(markDefaultRole) };
     }
     case 'recovered':
       return loadStoredDraft(dependencies, origin.draftId);

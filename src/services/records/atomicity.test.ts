@@ -18,7 +18,13 @@ import { saveRecord } from './saveRecord';
 const OPERATIONS = {
   async save(device) {
     const draft = await buildDraft(device, { title: 'Piano', photoRoles: ['invoice', 'other'] });
-    return () => saveRecord(device, draft);
+    const suggestion = {
+      photoId: draft.photos[0].id,
+      field: 'title',
+      value: 'Piano',
+      confidence: 1,
+    };
+    return () => saveRecord(device, { ...draft, suggestions: [suggestion] });
   },
   async edit(device, record) {
     const draft = await openDraft(device, { type: 'edit', recordId: record.id });
@@ -62,6 +68,7 @@ async function readState(device) {
     records: records.map(({ title, photos }) => [title, ...photos.map(photo => photo.role)]),
     searchResultCount: (await listRecords(device.database, { searchText: 'piano' }, FIRST_PAGE))
       .length,
+    suggestions: await device.database.query('SELECT field, value FROM ai_suggestions'),
     draftFileCount: listFilePaths(device).length - existingPaths.length,
     missingPaths: referencedPaths.filter(path => !existingPaths.includes(path)),
     orphanedPaths: existingPaths.filter(path => !referencedPaths.includes(path)),
