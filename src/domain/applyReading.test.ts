@@ -65,6 +65,15 @@ describe('contractor', () => {
 
     expect([values.contractorName, values.contractorPhone]).toEqual(expected);
   });
+
+  it.each([
+    [{ contractorName: 'PLUMB' }, { contractorPhone: '555-0100' }],
+    [{ contractorPhone: '(212) 555 0100' }, { contractorName: 'Plumb Co' }],
+    [{ contractorName: 'Volt Electric' }, { contractorPhone: '' }],
+    [{ contractorPhone: '555-0199' }, { contractorName: '' }],
+  ])('completes %j only from an invoice of the same contractor', (typedValues, expected) => {
+    expect(readFirstPhoto(INVOICE_VALUES, createDraft(typedValues)).values).toMatchObject(expected);
+  });
 });
 
 describe('cost', () => {

@@ -8,10 +8,10 @@ import { RECORD_KINDS, type RecordKind } from './record';
 import { isKindFinal, type DraftPhoto, type RecordDraft } from './recordDraft';
 import type { RecordFormValues } from './recordForm';
 import { getFieldValue, isFieldOfKind, replaceFieldValue, type Suggestion } from './suggestion';
-import { normalizeLine } from './text';
+import { getSortKey, normalizeLine } from './text';
 
 /** The values of a reading, by field. */
-type ReadingValues = Partial<Record<ReadingFieldName, string>>;
+export type ReadingValues = Partial<Record<ReadingFieldName, string>>;
 
 function isFieldEmpty(values: RecordFormValues, field: ReadingFieldName): boolean {
   if (field === 'sheen') return values.sheen === 'other';
@@ -45,9 +45,22 @@ function selectCost(reading: ReadingValues, values: RecordFormValues): ReadingVa
   return Number(amount) === Number(cost) ? { cost: amount, currency: reading.currency } : {};
 }
 
-function selectPhoneNumber({ contractorPhone = '' }: ReadingValues): string | null {
-  const result = parsePhoneNumber(contractorPhone);
-  return result.isValid ? result.value : null;
+/** True when one text contains the other, ignoring case, spacing and punctuation. */
+function areTextsCompatible(firstText: string, secondText: string): boolean {
+  const getKey = (text: string) => getSortKey(text).replace(/[^\p{L}\p{N}]/gu, '');
+  const [firstKey, secondKey] = [getKey(firstText), getKey(secondText)];
+  return firstKey.includes(secondKey) || secondKey.includes(firstKey);
+}
+
+/** Returns nothing when the form has another contractor, so a name never gets a wrong number. */
+function selectContractor(reading: ReadingValues, values: RecordFormValues): ReadingValues {
+  const contractorName = normalizeLine(reading.contractorName ?? '');
+  const phoneResult = parsePhoneNumber(reading.contractorPhone ?? '');
+  const contractorPhone = (phoneResult.isValid && phoneResult.value) || '';
+  const isSameContractor =
+    areTextsCompatible(values.contractorName, contractorName) &&
+    areTextsCompatible(values.contractorPhone, contractorPhone);
+  return isSameContractor ? { contractorName, contractorPhone } : {};
 }
 
 /** Returns the value of `field` that `reading`, of a photo with `role`, adds to `draft`, if any. */
@@ -72,9 +85,8 @@ function selectValue(
     case 'sheen':
       return text === 'other' ? null : text;
     case 'contractorName':
-      return hasContractor ? text : null;
     case 'contractorPhone':
-      return hasContractor ? selectPhoneNumber(reading) : null;
+      return hasContractor ? (selectContractor(reading, values)[field] ?? null) : null;
     default:
       return text;
   }

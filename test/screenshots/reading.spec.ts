@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { READING_PATH } from '../../contracts/reading';
 import { drawPaintLid } from '../../dev/sample/sampleImages';
+import type { ReadingValues } from '../../src/domain/applyReading';
 import { renderJpeg, type PreviewApp } from '../e2e/previewApp';
 import { renderLabelPhoto, renderReceiptPhoto } from '../e2e/samplePhotos';
 import {
@@ -8,7 +9,6 @@ import {
   LABEL_VALUES,
   PAINT_LID_VALUES,
   RECEIPT_VALUES,
-  type ReadingValues,
 } from '../support/sampleReadings';
 import { test } from './screenshotTest';
 

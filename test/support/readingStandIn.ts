@@ -2,7 +2,8 @@ import { EventEmitter, once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { buildReadingFields, LABEL_VALUES, type ReadingValues } from './sampleReadings';
+import type { ReadingValues } from '../../src/domain/applyReading';
+import { buildReadingFields, LABEL_VALUES } from './sampleReadings';
 import { createTestDevice } from './testDevice';
 
 interface ReceivedRequest {

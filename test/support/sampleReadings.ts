@@ -1,6 +1,5 @@
 import type { ReadingField, ReadingFieldName } from '../../contracts/reading';
-
-export type ReadingValues = Partial<Record<ReadingFieldName, string>>;
+import type { ReadingValues } from '../../src/domain/applyReading';
 
 export const LABEL_VALUES: ReadingValues = {
   kind: 'appliance',

@@ -24,6 +24,13 @@ const ALERTS = {
   },
 } as const;
 
+const RETRY_BUTTON_PROPS = {
+  label: 'Try again',
+  variant: 'text',
+  size: 'inline',
+  className: '-my-2',
+} as const;
+
 /** Says why the latest reading filled in nothing, for as long as the draft has its photo. */
 export function ReadingProblemAlert({ onRetry }: { onRetry: (photo: Photo) => void }) {
   const canReadPhotos = useCanReadPhotos();
@@ -33,20 +40,6 @@ export function ReadingProblemAlert({ onRetry }: { onRetry: (photo: Photo) => vo
   if (!readingProblem || !photo) return null;
 
   const canRetry = readingProblem.reason === 'failed' && canReadPhotos;
-  return (
-    <InlineAlert
-      {...ALERTS[readingProblem.reason]}
-      action={
-        canRetry
-          ? {
-              label: 'Try again',
-              variant: 'text',
-              size: 'inline',
-              className: '-my-2',
-              onPress: () => onRetry(photo),
-            }
-          : undefined
-      }
-    />
-  );
+  const action = canRetry ? { ...RETRY_BUTTON_PROPS, onPress: () => onRetry(photo) } : undefined;
+  return <InlineAlert {...ALERTS[readingProblem.reason]} action={action} />;
 }
