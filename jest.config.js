@@ -12,7 +12,8 @@ const ES_MODULE_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const appProject = {
+  displayName: 'app',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['src', 'test', 'dev', 'scripts'],
@@ -24,6 +25,10 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./test/setup/setUpTests.ts'],
   globalSetup: './test/setup/compileNativeStyles.js',
+};
+
+module.exports = {
+  projects: [appProject, '<rootDir>/server'],
   // With an empty cache, the first test of a screen also transforms the modules that it loads.
   testTimeout: 120_000,
 };

@@ -1,35 +1,56 @@
 import type { TextLine } from '../recognition/TextRecognizer';
 import { selectBestCandidate, type Candidate } from './Candidate';
-import { findLineBelow, findLineBeside } from './layout';
+import { findLineBefore, findLineBelow, findLineAfter } from './layout';
 
 const PLACEMENT_WEIGHTS = { inline: 1, beside: 0.97, below: 0.9, farBeside: 0.85 };
 /** In line heights. A more distant line may belong to another column. */
 const MAX_NEAR_GAP = 4;
+/** With more letters around it, a match is a word in a sentence and not a caption. */
+const MAX_SURROUNDING_LENGTH = 14;
 
-type ValueParser = (text: string) => string | undefined;
+/** The part of `line` that `match` covers, assuming characters of equal width. */
+function sliceLine(line: TextLine, match: RegExpExecArray): TextLine {
+  const characterWidth = (line.right - line.left) / line.text.length;
+  const left = line.left + match.index * characterWidth;
+  return { ...line, text: match[0], left, right: left + match[0].length * characterWidth };
+}
 
-function listPlacements(lines: TextLine[], captionLine: TextLine, remainder: string) {
+/** Skips a line that has its own caption directly before it. */
+function findValueBelow(lines: TextLine[], caption: TextLine): TextLine | undefined {
+  const below = findLineBelow(lines, caption);
+  const before = below && findLineBefore(lines, below);
+  const hasOwnCaption =
+    before && below.left - before.right < below.height && !/\d/.test(before.text);
+  return hasOwnCaption ? undefined : below;
+}
+
+function listPlacements(lines: TextLine[], captionLine: TextLine, match: RegExpExecArray) {
+  const remainder = captionLine.text.slice(match.index + match[0].length);
   const inline = { line: { ...captionLine, text: remainder }, weight: PLACEMENT_WEIGHTS.inline };
-  // Text after the caption is either the value or a sentence that merely contains the caption.
-  if (/\d|\p{L}{3}/u.test(remainder)) return [inline];
+  const isSentence = captionLine.text.length - match[0].length > MAX_SURROUNDING_LENGTH;
+  if (isSentence || /\d|: ?\w/.test(remainder)) return [inline];
 
-  const beside = findLineBeside(lines, captionLine);
-  const isNear = beside && beside.left - captionLine.right < captionLine.height * MAX_NEAR_GAP;
-  return [
-    { line: beside, weight: isNear ? PLACEMENT_WEIGHTS.beside : PLACEMENT_WEIGHTS.farBeside },
-    { line: findLineBelow(lines, captionLine), weight: PLACEMENT_WEIGHTS.below },
-  ];
+  const below = {
+    line: findValueBelow(lines, sliceLine(captionLine, match)),
+    weight: PLACEMENT_WEIGHTS.below,
+  };
+  const beside = findLineAfter(lines, captionLine);
+  // A word after the caption is the next caption, and the line beside belongs to that one.
+  if (!beside || /\w{3}/.test(remainder)) return [inline, below];
+
+  const isNear = beside.left - captionLine.right < captionLine.height * MAX_NEAR_GAP;
+  return [below, { line: beside, weight: PLACEMENT_WEIGHTS[isNear ? 'beside' : 'farBeside'] }];
 }
 
 /** Finds the text after, beside or below a match of `caption` that `parseValue` accepts. */
 export function findCaptionedValue(
   lines: TextLine[],
   caption: RegExp,
-  parseValue: ValueParser,
+  parseValue: (text: string) => string | undefined,
 ): Candidate | undefined {
   const placements = lines.flatMap(line => {
     const match = caption.exec(line.text);
-    return match ? listPlacements(lines, line, line.text.slice(match.index + match[0].length)) : [];
+    return match ? listPlacements(lines, line, match) : [];
   });
   return selectBestCandidate(
     placements.flatMap(({ line, weight }) => {

@@ -1,11 +1,18 @@
 import { joinPatterns } from './text';
 
+/** Malaysia's "Ltd". The recognizer confuses D with O. */
+const SDN_BHD_VARIANT = /S[DO0]N\W{0,2}BH[DO0]\b|\bBHD\b/;
+
 /** The legal form at the end of a company's name. */
 export const LEGAL_FORM = joinPatterns(
   /\b(?:INC(?:ORPORATED)?|CORP(?:ORATION)?|L\.?L\.?C|LLP|PLC|GMBH|S\.P\.A|S\/B)\b/,
   /\b(?:(?:CO|PTY|PTE|PVT)\W{0,3})?(?:LTD|LIMITED(?! ?WARRANTY))\b/,
-  /S[DO0]N\W{0,2}B[HN][DO0]\b|\bBHD\b/,
+  SDN_BHD_VARIANT,
 );
+
+export function restoreLegalForm(name: string): string {
+  return name.replace(SDN_BHD_VARIANT, form => form.replace(/[O0]/g, 'D'));
+}
 
 export const WEB_ADDRESS = /WWW|HTTP|\w@\w|\. ?(?:COM|NET|ORG)\b/i;
 

@@ -21,17 +21,39 @@ function areSideBySide(first: TextLine, second: TextLine): boolean {
   );
 }
 
-function createRow(unsortedLines: TextLine[]): Row {
-  const lines = unsortedLines.toSorted((first, second) => first.left - second.left);
+function joinLines(lines: TextLine[]): TextLine {
   return {
-    lines,
     text: lines.map(line => line.text).join(' '),
     confidence: Math.min(...lines.map(line => line.confidence)),
+    // The spaces between the lines are certain.
+    characterConfidences: lines.flatMap(line => [1, ...line.characterConfidences]).slice(1),
     left: Math.min(...lines.map(line => line.left)),
     right: Math.max(...lines.map(line => line.right)),
     centerY: lines.reduce((sum, line) => sum + line.centerY, 0) / lines.length,
     height: Math.max(...lines.map(line => line.height)),
   };
+}
+
+/** The detector sometimes splits a phrase at a space. */
+function areOnePhrase(first: TextLine, second: TextLine): boolean {
+  const minHeight = Math.min(first.height, second.height);
+  return (
+    second.left - first.right < minHeight * 0.35 &&
+    Math.abs(first.height - second.height) < minHeight * 0.25
+  );
+}
+
+function createRow(fragments: TextLine[]): Row {
+  const lines: TextLine[] = [];
+  for (const fragment of fragments.toSorted((first, second) => first.left - second.left)) {
+    const previous = lines.at(-1);
+    if (previous && areOnePhrase(previous, fragment)) {
+      lines[lines.length - 1] = joinLines([previous, fragment]);
+    } else {
+      lines.push(fragment);
+    }
+  }
+  return { ...joinLines(lines), lines };
 }
 
 /** Returns rows from top to bottom. The best aligned pairs join first, so curled paper holds up. */
@@ -70,10 +92,16 @@ export function areAligned(first: TextLine, second: TextLine): boolean {
   );
 }
 
-export function findLineBeside(lines: TextLine[], origin: TextLine): TextLine | undefined {
+export function findLineAfter(lines: TextLine[], origin: TextLine): TextLine | undefined {
   return lines
     .filter(line => line.left > origin.left && areSideBySide(origin, line))
     .sort((first, second) => first.left - second.left)[0];
+}
+
+export function findLineBefore(lines: TextLine[], origin: TextLine): TextLine | undefined {
+  return lines
+    .filter(line => line.left < origin.left && areSideBySide(origin, line))
+    .sort((first, second) => second.left - first.left)[0];
 }
 
 function findNearestInColumn(lines: TextLine[], origin: TextLine): TextLine | undefined {
@@ -82,7 +110,7 @@ function findNearestInColumn(lines: TextLine[], origin: TextLine): TextLine | un
       line =>
         getHorizontalOverlap(origin, line) > 0 &&
         !areSideBySide(origin, line) &&
-        getVerticalDistance(origin, line) < (origin.height + line.height) * 1.25,
+        getVerticalDistance(origin, line) < (origin.height + line.height) * 1.5,
     )
     .sort(
       (first, second) => getVerticalDistance(origin, first) - getVerticalDistance(origin, second),

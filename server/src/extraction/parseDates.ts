@@ -14,12 +14,17 @@ const DAY = /(?<day>\d\d?)(?:ST|ND|RD|TH)?/.source;
 const START = /(?<!\d|\d[/.-])/.source;
 /** The recognizer may drop the space between a date and its time. */
 const END = /(?=\d\d?:\d\d|(?![\d:]|[/.-]\d))/.source;
+/** The recognizer may put a space inside a year. */
+const FULL_YEAR = /(?<year>(?:19|20)\d ?\d|20 \d\d(?![\d:]))/.source;
+const SHORT_YEAR = /(?<year>(?!20 \d\d(?![\d:]))\d\d)/.source;
 const YEAR = `(?<year>(?:19|20)\\d\\d|\\d\\d)${END}`;
 
 /** `first` and `second` are a day and a month in unknown order. */
 const DATE_PATTERNS = [
-  `${START}(?<year>(?:19|20)\\d\\d)[/.-](?<month>\\d\\d?)[/.-]${DAY}${END}`,
-  `${START}(?<first>\\d\\d?) ?(?<separator>[/.-]) ?(?<second>\\d\\d?) ?\\k<separator> ?${YEAR}`,
+  `${START}${FULL_YEAR}[/.-](?<month>\\d\\d?)[/.-]${DAY}${END}`,
+  `${START}(?<first>\\d\\d?) ?([/.-]) ?(?<second>\\d\\d?) ?\\2 ?${SHORT_YEAR}${END}`,
+  // A four-digit year is distinctive enough to tolerate a misread separator.
+  `${START}(?<first>\\d\\d?)[ /.:-]{1,3}(?<second>\\d\\d?) ?[/.-][ .:]?${FULL_YEAR}${END}`,
   `${START}${DAY}[ /.-]{0,2}${MONTH_NAME}[ /.,'-]{0,2}${YEAR}`,
   `${MONTH_NAME}[ .-]{0,2}${DAY}(?:[ .,'-]{1,3}|(?=20\\d\\d))${YEAR}`,
 ].map(source => new RegExp(source, 'gi'));

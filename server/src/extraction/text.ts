@@ -23,7 +23,7 @@ function restoreLetters(text: string): string {
 
 /** Trims decoration, and converts a name printed in capitals to title case, apart from acronyms. */
 export function formatName(text: string): string {
-  const name = restoreLetters(text).replace(/®|^[^\p{L}\d]+|[^\p{L}\d)]+$/gu, '');
+  const name = restoreLetters(text).replace(/®| (?=[.,])|^[^\p{L}\d]+|[^\p{L}\d)]+$/gu, '');
   if (name.length <= 3 || /\p{Ll}{2}/u.test(name)) return name;
   return name.replace(/\p{L}[\p{L}']*/gu, word =>
     ACRONYM.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),

@@ -5,6 +5,8 @@ export interface TextLine {
   text: string;
   /** From 0 to 1. */
   confidence: number;
+  /** One entry for each index of `text`. */
+  characterConfidences: number[];
   left: number;
   right: number;
   centerY: number;

@@ -6,6 +6,7 @@ import { findProductType } from '../productTypes';
 import { findPrintedExpiry } from '../warranty';
 import { findBrand } from './findBrand';
 import { findModel, findSerial, findTypeDesignation } from './identifiers';
+import { findUncaptionedModel, findUncaptionedSerial } from './uncaptionedIdentifiers';
 
 const ELECTRICAL_RATING = /\d ?(?:V|VAC|HZ)\b|\b(?:VOLTS|AMPS|HZ)\b/i;
 
@@ -31,8 +32,8 @@ export function extractLabelFields(
     kind: { value: 'appliance', confidence: 0.9 },
     title: findProductType(lines) ?? createTitle(brand, model),
     brand,
-    model,
-    serial,
+    model: model ?? findUncaptionedModel(lines),
+    serial: serial ?? (model && findUncaptionedSerial(lines, model)),
     warrantyExpires: findPrintedExpiry(dates),
   };
 }

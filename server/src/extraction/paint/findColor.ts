@@ -2,7 +2,7 @@ import type { TextLine } from '../../recognition/TextRecognizer';
 import type { Candidate, Candidates } from '../Candidate';
 import { findCaptionedValue } from '../captions';
 import { POSTAL_ADDRESS } from '../companyNames';
-import { findLineAbove, findLineBelow, findLineBeside, groupRows } from '../layout';
+import { findLineAbove, findLineBefore, findLineBelow, findLineAfter, groupRows } from '../layout';
 import { formatName, joinPatterns } from '../text';
 import { PAINT_WORD, PRODUCT_TERM } from './paintTerms';
 
@@ -38,9 +38,12 @@ function findCodeLine(lines: TextLine[]): TextLine | undefined {
 }
 
 function findNameNearCode(lines: TextLine[], codeLine: TextLine): Candidate | undefined {
-  const neighbors = [findLineBeside, findLineBelow, findLineAbove].map(findLine =>
-    findLine(lines, codeLine),
-  );
+  const neighbors = [
+    findLineAfter(lines, codeLine),
+    findLineBefore(lines, codeLine),
+    findLineBelow(lines, codeLine),
+    findLineAbove(lines, codeLine),
+  ];
   for (const line of [codeLine, ...neighbors]) {
     const value = line && parseColorName(line.text);
     if (value) return { value, confidence: line.confidence * 0.85 };

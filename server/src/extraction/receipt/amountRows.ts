@@ -16,7 +16,7 @@ const TOTAL_VARIANT = /[TFI]OTA[LI]|TO[TFLI][AO][LI]|^OTAL|TOTA|TOTL|TTL/g;
 
 /** Matched against the letters of a caption. The first match decides. */
 const ROLE_PATTERNS: [AmountRole, RegExp][] = [
-  ['subtotal', /SUB.?TOTAL|SOUSTOTAL|ZWISCHENSUMME|TOTAL.*(?:EX|BEFORE|HT$)/],
+  ['subtotal', /UB.?TOTAL|SOUSTOTAL|ZWISCHENSUMME|TOTAL.*(?:EX|BEFORE|HT$)/],
   ['change', /CHANGE|CHNG|^CG$/],
   ['other', /QTY|QUANTITY|SAVING|SAVED|POINTS|SUGGEST|DEPOSIT|^(?:TOTAL)?(?:DISC|TIP|ITEM)/],
   [
@@ -32,11 +32,12 @@ const ROLE_PATTERNS: [AmountRole, RegExp][] = [
 
 /** A rating plate has totals too, as in "TOTAL AMPS 9.60". */
 const PHYSICAL_UNIT =
-  /\b(?:AMPS?|WATTS|VOLTS|CURRENT|INPUT|VOLUME|CAPACITY|WEIGHT)\b|\d ?(?:HZ|KW|OZ|KG|LBS?)\b/i;
+  /(?:\b|TOTAL)(?:AMP|WATT|VOLT|CURRENT(?! ?CH)|INPUT|VOLUME|CAPACITY|WEIGHT)|\d ?(?:HZ|KW|OZ|KG|LBS?)\b/i;
+const TIP_SUGGESTION = /^\W*\d\d ?%/;
 const TAX_SUMMARY_HEADING = /(?:TAX|GST|VAT)(?:SU[MN]|ANALYSIS|BREAKDOWN)|^TAXCODE/;
 
 function classifyCaption(caption: string): AmountRole {
-  if (PHYSICAL_UNIT.test(caption)) return 'other';
+  if (PHYSICAL_UNIT.test(caption) || TIP_SUGGESTION.test(caption)) return 'other';
   const letters = getLetters(caption.replace(/(?<=T)0/gi, 'O')).replace(TOTAL_VARIANT, 'TOTAL');
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? 'other';
 }

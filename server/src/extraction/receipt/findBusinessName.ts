@@ -1,6 +1,6 @@
 import type { TextLine } from '../../recognition/TextRecognizer';
 import type { Candidate } from '../Candidate';
-import { LEGAL_FORM, POSTAL_ADDRESS, WEB_ADDRESS } from '../companyNames';
+import { LEGAL_FORM, POSTAL_ADDRESS, restoreLegalForm, WEB_ADDRESS } from '../companyNames';
 import { areAligned, findLineAbove, findMatchingLine } from '../layout';
 import { parseDates } from '../parseDates';
 import { formatName, getLetters, joinPatterns } from '../text';
@@ -16,11 +16,12 @@ const CONTACT_DETAIL = joinPatterns(POSTAL_ADDRESS, PHONE_NUMBER);
 const NAME_PREFIX = /^.*(?:WELCOME ?TO|(?:SHOPPING|DINING) ?AT|CHOOSING|(?:OWNED|OPERATED) ?BY|:)/i;
 /** A registration or store number. */
 const NAME_SUFFIX = /[(<][^)]*\d{4}.*|(?:STORE ?)?# ?\d+.*|\s\d[\d-]+[A-Z]?$/i;
+const DECORATION = /^[^\p{L}\d]+|[\s*=~-]+$/gu;
 const BOILERPLATE = joinPatterns(
   CONTACT_DETAIL,
   WEB_ADDRESS,
   /RECEIPT|INV[O0]ICE|ESTIMATE|STATEMENT|FACTURE|RECHNUNG|WELCOME|THANK|DUPLICATE|REPRINT|SURVEY/,
-  /CUSTOMER|CASHIER|DESCRIPTION|FEEDBACK|\b(?:ORDER|COPY$|QTY|AMOUNT|TOTAL)\b/,
+  /!$|CUSTOMER|CASHIER|DESCRIPTION|FEEDBACK|\b(?:ORDER|COPY$|QTY|AMOUNT|TOTAL)\b/,
   /^(?:TEL|PHONE|FAX|DATE|TIME|TABLE|SERVER|GUESTS?|CHECK|GST|VAT|TAX|REG|CASH|SALE|PAID|ITEM)\b/,
 );
 const NAME_CONTINUATION = /^(?:&|AND\b|\()/i;
@@ -31,10 +32,11 @@ function parseName(text: string): string | undefined {
   if (!legalForm && text.includes(':')) return undefined;
 
   const nameText = legalForm ? text.slice(0, legalForm.index + legalForm[0].length) : text;
-  const name = formatName(nameText.replace(NAME_PREFIX, '').replace(NAME_SUFFIX, ''));
+  const name = nameText.replace(NAME_PREFIX, '').replace(NAME_SUFFIX, '').replace(DECORATION, '');
   const letterCount = getLetters(name).length;
-  const isName = letterCount >= 3 && letterCount > name.length / 2 && !BOILERPLATE.test(name);
-  return isName && parseDates(text).length === 0 ? name : undefined;
+  const isName =
+    letterCount >= 3 && letterCount > name.replace(/\D/g, '').length && !BOILERPLATE.test(name);
+  return isName && parseDates(text).length === 0 ? formatName(restoreLegalForm(name)) : undefined;
 }
 
 function listHeaderLines(lines: TextLine[]): TextLine[] {

@@ -10,7 +10,7 @@ const ROLE_SCORES: Record<AmountRole, number> = {
   other: 0,
   change: -Infinity,
 };
-const EVIDENCE_SCORES = { lastTotal: 1.5, sum: 2, netPayment: 3, tender: 1 };
+const EVIDENCE_SCORES = { lastTotal: 1.5, lastCharge: 1, sum: 2, netPayment: 3, tender: 1 };
 const MIN_SCORE = 3;
 /** A caption together with arithmetic that confirms it. */
 const CONFIRMED_SCORE = 5;
@@ -28,12 +28,22 @@ function isSumOfPrecedingRows(row: AmountRow, rows: AmountRow[]): boolean {
   });
 }
 
+/** With or without a caption, the total stands between the subtotal and the payment. */
+function isLastCharge(row: AmountRow, rows: AmountRow[]): boolean {
+  const paymentIndex = rows.findIndex(({ role }) => role === 'tender' || role === 'change');
+  const charges = paymentIndex < 0 ? rows : rows.slice(0, paymentIndex);
+  // A photo that ends at the subtotal may have cut off the total.
+  const isCutOff = paymentIndex < 0 && row.role === 'subtotal';
+  return row === charges.at(-1) && !isCutOff && charges.some(({ role }) => role === 'subtotal');
+}
+
 function scoreRow(row: AmountRow, rows: AmountRow[]): number {
   const tenders = rows.filter(other => other.role === 'tender');
   const change = rows.find(other => other.role === 'change');
 
   let score = ROLE_SCORES[row.role];
   if (row === rows.findLast(other => other.role === 'total')) score += EVIDENCE_SCORES.lastTotal;
+  if (isLastCharge(row, rows)) score += EVIDENCE_SCORES.lastCharge;
   if (isSumOfPrecedingRows(row, rows)) score += EVIDENCE_SCORES.sum;
   if (change && tenders.some(({ amount }) => amount - Math.abs(change.amount) === row.amount)) {
     score += EVIDENCE_SCORES.netPayment;

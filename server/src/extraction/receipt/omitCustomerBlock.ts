@@ -1,5 +1,5 @@
 import type { TextLine } from '../../recognition/TextRecognizer';
-import { findLineBelow, findLineBeside } from '../layout';
+import { findLineBelow, findLineAfter } from '../layout';
 
 const CUSTOMER_CAPTION =
   /^(?:(?:BILL(?:ED)?|SOLD|SHIP|INVOICE) ?TO\b|(?:TO|CUSTOMER|CLIENT|JOB ?SITE)(?: ?(?:NAME|PHONE|TEL))? ?(?::|$))/i;
@@ -21,6 +21,6 @@ export function omitCustomerBlock(lines: TextLine[]): TextLine[] {
   const customerLines = lines
     .filter(({ text }) => CUSTOMER_CAPTION.test(text))
     .flatMap(caption => listColumnLines(lines, caption))
-    .flatMap(line => (line.text.endsWith(':') ? [line, findLineBeside(lines, line)] : [line]));
+    .flatMap(line => (line.text.endsWith(':') ? [line, findLineAfter(lines, line)] : [line]));
   return lines.filter(line => !customerLines.includes(line));
 }

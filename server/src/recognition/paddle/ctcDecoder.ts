@@ -1,6 +1,6 @@
 import type { TextLine } from '../TextRecognizer';
 
-export type DecodedText = Pick<TextLine, 'text' | 'confidence'>;
+export type DecodedText = Pick<TextLine, 'text' | 'confidence' | 'characterConfidences'>;
 
 interface Glyph {
   character: string;
@@ -15,24 +15,26 @@ interface Glyph {
 const SUPPORTED_CHARACTER = /^[!-~\p{Script=Latin}\p{Currency_Symbol}®]?$/u;
 /** Below this, the model's best class is a space or an unsupported character. */
 const MIN_CHARACTER_PROBABILITY = 0.15;
+const SPACE = { character: ' ', probability: 1 };
 
 /**
  * The model was trained mostly on Chinese and underrates spaces, so a wide advance lowers the
  * probability that a space needs.
  */
 function isAfterSpace({ advance, spaceProbability }: Glyph, medianAdvance: number): boolean {
-  return spaceProbability >= (advance > medianAdvance * 1.3 ? 0.01 : 0.3);
+  return spaceProbability >= (advance > medianAdvance * 1.3 ? 0.02 : 0.2);
 }
 
 function joinGlyphs(glyphs: Glyph[]): DecodedText {
   const advances = glyphs.map(({ advance }) => advance).sort((first, second) => first - second);
   const medianAdvance = advances[Math.floor(advances.length / 2)] ?? 0;
-  const characters = glyphs.map(glyph =>
-    isAfterSpace(glyph, medianAdvance) ? ` ${glyph.character}` : glyph.character,
+  const spacedGlyphs = glyphs.flatMap((glyph, index) =>
+    index > 0 && isAfterSpace(glyph, medianAdvance) ? [SPACE, glyph] : [glyph],
   );
   const probabilitySum = glyphs.reduce((sum, { probability }) => sum + probability, 0);
   return {
-    text: characters.join('').trim(),
+    text: spacedGlyphs.map(({ character }) => character).join(''),
+    characterConfidences: spacedGlyphs.map(({ probability }) => probability),
     confidence: probabilitySum / Math.max(glyphs.length, 1),
   };
 }

@@ -57,7 +57,7 @@ export function getSkewAngle(quads: Quad[]): number {
 export function getLevelBounds(
   quad: Quad,
   skewAngle: number,
-): Omit<TextLine, 'text' | 'confidence'> {
+): Pick<TextLine, 'left' | 'right' | 'centerY' | 'height'> {
   const { width, height } = measureQuad(quad);
   const x = (quad[0].x + quad[2].x) / 2;
   const y = (quad[0].y + quad[2].y) / 2;
