@@ -1,6 +1,6 @@
 import type { TextLine } from '../recognition/TextRecognizer';
 import type { Candidate } from './Candidate';
-import { findLineAbove, type Row } from './layout';
+import { findLineAbove, getDigitConfidence, type Row } from './layout';
 import { getLocaleDateOrder, inferDateOrder, parseDates, resolveDate } from './parseDates';
 import { getLetters } from './text';
 
@@ -23,7 +23,8 @@ export function listCaptionedDates(rows: Row[], locale: string): CaptionedDate[]
       parseDates(line.text).map((match, index, matches) => {
         const prefix = line.text.slice(matches[index - 1]?.endIndex ?? 0, match.startIndex);
         const caption = getLetters(prefix) || getLetters(findOuterCaption(line, row, lines));
-        return { match, caption, confidence: line.confidence };
+        const digitConfidence = getDigitConfidence(line, match.startIndex, match.endIndex);
+        return { match, caption, confidence: (line.confidence * 2 + digitConfidence) / 3 };
       }),
     ),
   );

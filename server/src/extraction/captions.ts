@@ -15,13 +15,13 @@ function sliceLine(line: TextLine, match: RegExpExecArray): TextLine {
   return { ...line, text: match[0], left, right: left + match[0].length * characterWidth };
 }
 
-/** Skips a line that has its own caption directly before it. */
+/** Looks past a barcode, and skips a line that follows its own caption in the same column. */
 function findValueBelow(lines: TextLine[], caption: TextLine): TextLine | undefined {
-  const below = findLineBelow(lines, caption);
+  const { right, height } = caption;
+  const captionWithBarcode = { ...caption, right: right + height * 4, height: height * 2 };
+  const below = findLineBelow(lines, caption) ?? findLineBelow(lines, captionWithBarcode);
   const before = below && findLineBefore(lines, below);
-  const hasOwnCaption =
-    before && below.left - before.right < below.height && !/\d/.test(before.text);
-  return hasOwnCaption ? undefined : below;
+  return before && before.right > caption.left && !/\d/.test(before.text) ? undefined : below;
 }
 
 function listPlacements(lines: TextLine[], captionLine: TextLine, match: RegExpExecArray) {

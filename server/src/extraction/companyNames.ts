@@ -19,5 +19,5 @@ export const WEB_ADDRESS = /WWW|HTTP|\w@\w|\. ?(?:COM|NET|ORG)\b/i;
 export const POSTAL_ADDRESS = joinPatterns(
   /\d.*\b(?:STREET|ST|ROAD|RD|AVENUE|AVE|BOULEVARD|BLVD|DRIVE|DR|LANE|LN|WAY|HWY|HIGHWAY|PKWY)\b/,
   /\b(?:SUITE|UNITS?|LEVEL|LOT|P\.? ?O\.? ?BOX)\W{0,2}[A-Z]?\d|^NO\W{0,2}\d|\b(?:JALAN|RUE|CALLE)\b/,
-  /[ ,.][A-Z]{2}\.? ?\d{5}\b|^\d{5},? ?[A-Z]{3}/,
+  /[ ,.][A-Z]{2}\.? ?\d{5}\b|^\d{5},? ?[A-Z]{3}|^\S*\d[A-Z]?, ?[A-Z]{2}/,
 );

@@ -101,7 +101,7 @@ export function findLineAfter(lines: TextLine[], origin: TextLine): TextLine | u
 export function findLineBefore(lines: TextLine[], origin: TextLine): TextLine | undefined {
   return lines
     .filter(line => line.left < origin.left && areSideBySide(origin, line))
-    .sort((first, second) => second.left - first.left)[0];
+    .sort((first, second) => second.right - first.right)[0];
 }
 
 function findNearestInColumn(lines: TextLine[], origin: TextLine): TextLine | undefined {
@@ -129,4 +129,12 @@ export function findLineAbove(lines: TextLine[], origin: TextLine): TextLine | u
 
 export function findMatchingLine(lines: TextLine[], pattern: RegExp): TextLine | undefined {
   return lines.find(({ text }) => pattern.test(text));
+}
+
+/** The confidence of the least certain digit of `line`, optionally within a range of its text. */
+export function getDigitConfidence(line: TextLine, startIndex = 0, endIndex = Infinity): number {
+  const confidences = line.characterConfidences.filter(
+    (_, index) => index >= startIndex && index < endIndex && /\d/.test(line.text.charAt(index)),
+  );
+  return Math.min(1, ...confidences);
 }

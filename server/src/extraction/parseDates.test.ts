@@ -27,6 +27,13 @@ it.each([
   );
 });
 
+it.each(['24/O3/2025', '24703/2025', '24 03/2025', '24/03/20 25', "#04 MAR.24'25"])(
+  'reads %s as one date',
+  text => {
+    expect(parseDates(text).map(({ dayFirst }) => dayFirst)).toEqual(['2025-03-24']);
+  },
+);
+
 it.each(['02/30/2025', '11/2024', '312-555-0142', '1.2.3', '10-12-14-16', '2 MAYO 12'])(
   'finds no date in %s',
   text => {

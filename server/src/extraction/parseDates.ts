@@ -11,9 +11,9 @@ export interface DateMatch extends Partial<Record<DateOrder, string>> {
 const MONTHS = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
 const MONTH_NAME = `(?<month>${MONTHS.join('|')})(?:[A-Z]{0,3}(?:ARY|BER)|CH|IL|E|Y|UST|T)?`;
 const DAY = /(?<day>\d\d?)(?:ST|ND|RD|TH)?/.source;
-const START = /(?<!\d|\d[/.-])/.source;
+const START = /(?<![\d#]|\d[/.-])/.source;
 /** The recognizer may drop the space between a date and its time. */
-const END = /(?=\d\d?:\d\d|(?![\d:]|[/.-]\d))/.source;
+const END = /(?=\d\d?:\d\d|(?![\d:]|[/.'-]\d))/.source;
 /** The recognizer may put a space inside a year. */
 const FULL_YEAR = /(?<year>(?:19|20)\d ?\d|20 \d\d(?![\d:]))/.source;
 const SHORT_YEAR = /(?<year>(?!20 \d\d(?![\d:]))\d\d)/.source;
@@ -30,15 +30,22 @@ const DATE_PATTERNS = [
 ].map(source => new RegExp(source, 'gi'));
 
 function formatDate(yearText = '', monthText = '', dayText = ''): string | undefined {
-  const year = Number(yearText.padStart(4, Number(yearText) < 80 ? '20' : '19'));
+  const year = Number(yearText.replace(' ', '').padStart(4, Number(yearText) < 80 ? '20' : '19'));
   const month = Number(monthText) || MONTHS.indexOf(monthText.toUpperCase()) + 1;
   if (!isExists(year, month - 1, Number(dayText))) return undefined;
   return `${year}-${String(month).padStart(2, '0')}-${dayText.padStart(2, '0')}`;
 }
 
+/** Corrects a zero read as O, and one slash of a date read as 1, 7 or I. Keeps the length. */
+function correctMisreadings(text: string): string {
+  return text
+    .replace(/(?<=[\d/])O(?![A-Z])|(?<![A-Z])O(?=\d)/gi, '0')
+    .replace(/(?<=\b\d\d)[17IL](?=\d\d\/20\d\d\b)|(?<=\b\d\d\/\d\d)[17IL](?=20\d\d\b)/gi, '/');
+}
+
 /** Returns the dates in `text` from left to right. */
 export function parseDates(text: string): DateMatch[] {
-  return DATE_PATTERNS.flatMap(pattern => [...text.matchAll(pattern)])
+  return DATE_PATTERNS.flatMap(pattern => [...correctMisreadings(text).matchAll(pattern)])
     .map(match => {
       const { year, month, day, first, second } = match.groups ?? {};
       return {

@@ -1,3 +1,3 @@
 import { configureGlobal } from 'fast-check';
 
-configureGlobal({ seed: 1 });
+configureGlobal({ seed: 2027 });

@@ -8,6 +8,8 @@ describe('model and serial', () => {
     ['beside their captions', 'MOD.      HD-62\nSER.      SN44719'],
     ['below their captions', 'MODEL      SERIAL\nHD-62      SN44719'],
     ['below captions that form one line', 'MODEL NUMBER SERIAL NUMBER\nHD-62        SN44719'],
+    ['across a barcode', 'MODEL HD-62\nS/N\n\n\n     SN44719'],
+    ['as a type and a number', 'Typ HD-62    Nr. SN44719'],
     ['without spaces', 'MODELNO.HD-62\nSERIALNO.SN44719'],
     ['in English and French', 'MODEL NO./N° DE MODÈLE: HD-62\nSERIAL NO./NO. DE SÉRIE: SN44719'],
     ['in English and Spanish', 'MODEL/MODELO HD-62\nSERIAL/NUMERO DE SERIE SN44719'],
@@ -27,6 +29,14 @@ describe('model and serial', () => {
 
   it('reads the letter O among digits as zero, but not within a word', () => {
     expect(extractValues('MODEL ECO5-4O2').model).toBe('ECO5-402');
+  });
+
+  it('takes a prominent code as an uncaptioned model', () => {
+    expect(extractValues('# HD620\nFCC4471\n120V 60Hz').model).toBe('HD620');
+  });
+
+  it('takes a long code below the model as an uncaptioned serial', () => {
+    expect(extractValues('MODEL HD-62\nK4471928').serial).toBe('K4471928');
   });
 
   it('falls back to the catalog number', () => {

@@ -8,7 +8,8 @@ import { findBrand } from './findBrand';
 import { findModel, findSerial, findTypeDesignation } from './identifiers';
 import { findUncaptionedModel, findUncaptionedSerial } from './uncaptionedIdentifiers';
 
-const ELECTRICAL_RATING = /\d ?(?:V|VAC|HZ)\b|\b(?:VOLTS|AMPS|HZ)\b/i;
+const PLATE_EVIDENCE =
+  /\d ?(?:V|VAC|HZ|KW|PSI|BTU)\b|\b(?:VOLTS|AMPS|HZ|LISTED|WARNING|MADE IN)\b/i;
 
 function createTitle(brand?: Candidate, model?: Candidate): Candidate | undefined {
   if (!brand || !model) return undefined;
@@ -18,22 +19,23 @@ function createTitle(brand?: Candidate, model?: Candidate): Candidate | undefine
   };
 }
 
-/** Returns undefined when `lines` has no model number, serial number or electrical rating. */
+/** Returns undefined when `lines` has no identifier, rating or other sign of a product label. */
 export function extractLabelFields(
   lines: TextLine[],
   dates: CaptionedDate[],
 ): Candidates | undefined {
-  const model = findModel(lines) ?? findTypeDesignation(lines);
+  const captionedModel = findModel(lines) ?? findTypeDesignation(lines);
   const serial = findSerial(lines);
-  if (!model && !serial && !findMatchingLine(lines, ELECTRICAL_RATING)) return undefined;
+  if (!captionedModel && !serial && !findMatchingLine(lines, PLATE_EVIDENCE)) return undefined;
 
   const brand = findBrand(lines);
+  const model = captionedModel ?? findUncaptionedModel(lines);
   return {
     kind: { value: 'appliance', confidence: 0.9 },
     title: findProductType(lines) ?? createTitle(brand, model),
     brand,
-    model: model ?? findUncaptionedModel(lines),
-    serial: serial ?? (model && findUncaptionedSerial(lines, model)),
+    model,
+    serial: serial ?? (captionedModel && findUncaptionedSerial(lines, captionedModel)),
     warrantyExpires: findPrintedExpiry(dates),
   };
 }

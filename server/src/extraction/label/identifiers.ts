@@ -4,8 +4,8 @@ import { findCaptionedValue } from '../captions';
 import { joinPatterns } from '../text';
 import { reconcileIdentifier } from './reconcileIdentifier';
 
-const NUMBER_WORD = /(?:NUMBER|NAME\b|CODE\b|NUM[EÉ]RO|NUM\b|N[O0R]\b|NO(?=[A-Z]*\d)|N(?=\W+DE)|#)/
-  .source;
+const NUMBER_WORD =
+  /(?:NUMBER|NAME\b|CODE\b|NUM[EÉ]RO|NUM\b|N[O0R]\b|NO(?=\d)|(?<=[A-Z])NO|N(?=\W+DE)|#)/.source;
 
 /** Also consumes "No." and translations, as in "MODEL NO. / N° DE MODÈLE:". A slash may read as I. */
 function createCaption(word: RegExp, abbreviation: RegExp): RegExp {
@@ -24,6 +24,8 @@ export const SERIAL_CAPTION = createCaption(
 const CATALOG_CAPTION = createCaption(/CATAL[O0]G(?:UE)?/, /\bCAT(?=\W*(?:N[O0]|#))/);
 /** Excludes captions such as "GAS TYPE", but tolerates a stray mark at the start of the line. */
 const TYPE_CAPTION = createCaption(/(?<=^.{0,2}|\/)(?:TYPE?|TIPO)\b/, /\bPRODUCT(?= ?(?:N[O0]|#))/);
+/** European plates often caption the serial number with a bare "No." or "Nr.". */
+const NUMBER_CAPTION = /^(?:FABR\w*\W*)?N[OR][.:]/i;
 
 /** Text that follows an identifier on its line: a caption, a rating or a manufacturing date. */
 const IDENTIFIER_END = joinPatterns(
@@ -71,4 +73,8 @@ export function findTypeDesignation(lines: TextLine[]): Candidate | undefined {
 
 export function findSerial(lines: TextLine[]): Candidate | undefined {
   return findIdentifier(lines, SERIAL_CAPTION, MIN_SERIAL_LENGTH);
+}
+
+export function findPlateNumber(lines: TextLine[]): Candidate | undefined {
+  return findIdentifier(lines, NUMBER_CAPTION, MIN_SERIAL_LENGTH);
 }

@@ -1,33 +1,40 @@
 import type { TextLine } from '../../recognition/TextRecognizer';
 import type { Candidate } from '../Candidate';
 import { findLineBefore, findLineBelow, findMatchingLine } from '../layout';
-import { MODEL_CAPTION, SERIAL_CAPTION } from './identifiers';
+import { findPlateNumber, MODEL_CAPTION, SERIAL_CAPTION } from './identifiers';
 import { reconcileIdentifier } from './reconcileIdentifier';
 
 const MODEL_SHAPE = /^[A-Z]{2,5}-?\d{3,5}[A-Z\d-]{0,6}$/;
 const SERIAL_SHAPE = /^(?=(?:\D*\d){6})[A-Z\d]{8,20}$/;
+const PROMINENT_THICKNESS_RATIO = 0.75;
 
 function getThickness({ left, right, height }: TextLine): number {
   return Math.min(right - left, height);
 }
 
-function parseWholeLine(line: TextLine | undefined, shape: RegExp, lines: TextLine[]) {
-  if (!line || !shape.test(line.text)) return undefined;
+function createCandidate(line: TextLine, lines: TextLine[]): Candidate | undefined {
   return reconcileIdentifier({ value: line.text, confidence: line.confidence * 0.8 }, lines);
 }
 
-/** On a plate without a model caption, a code in the largest type is the model. */
+/** On a plate without a model caption, a code in prominent type is the model. */
 export function findUncaptionedModel(lines: TextLine[]): Candidate | undefined {
   if (findMatchingLine(lines, MODEL_CAPTION)) return undefined;
-  const [largest] = lines.toSorted((first, second) => getThickness(second) - getThickness(first));
-  return parseWholeLine(largest, MODEL_SHAPE, lines);
+  const minThickness = Math.max(...lines.map(getThickness)) * PROMINENT_THICKNESS_RATIO;
+  const prominentLines = lines.filter(line => getThickness(line) >= minThickness);
+  const line = findMatchingLine(prominentLines, MODEL_SHAPE);
+  return line && createCandidate(line, lines);
 }
 
-/** On a plate without a legible serial caption, a long code below the model is the serial. */
-export function findUncaptionedSerial(lines: TextLine[], model: Candidate): Candidate | undefined {
+function findCodeBelowModel(lines: TextLine[], model: Candidate): Candidate | undefined {
   const modelLine = lines.find(({ text }) => text.includes(model.value));
-  if (!modelLine || findMatchingLine(lines, SERIAL_CAPTION)) return undefined;
-  const below = findLineBelow(lines, modelLine);
+  const below = modelLine && findLineBelow(lines, modelLine);
   if (!below || findLineBefore(lines, below) || below.text.includes(model.value)) return undefined;
-  return parseWholeLine(below, SERIAL_SHAPE, lines);
+  return SERIAL_SHAPE.test(below.text) ? createCandidate(below, lines) : undefined;
+}
+
+/** Without a legible serial caption, the serial is a bare "No." or a long code below the model. */
+export function findUncaptionedSerial(lines: TextLine[], model: Candidate): Candidate | undefined {
+  if (findMatchingLine(lines, SERIAL_CAPTION)) return undefined;
+  const serial = findPlateNumber(lines) ?? findCodeBelowModel(lines, model);
+  return serial?.value === model.value ? undefined : serial;
 }

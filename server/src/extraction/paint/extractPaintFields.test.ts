@@ -40,6 +40,22 @@ it.each([
   expect(extractValues(`${text}\nMP-6204`).sheen).toBe(expectedSheen);
 });
 
+it.each([
+  '6204 HARBOR MIST',
+  'Harbor Mist (6204)',
+  'Harbor Mist No. 6204',
+  'Color: 6204 Harbor Mist',
+])('splits %s into a name and a code', text => {
+  expect(extractValues(`SATIN\n${text}`)).toMatchObject({
+    colorCode: '6204',
+    colorName: 'Harbor Mist',
+  });
+});
+
+it("does not take the product's code as the color's", () => {
+  expect(extractValues('EGGSHELL    N549-1\nMP-62\nHarbor Mist').colorCode).toBe('MP-62');
+});
+
 it('does not take the shop that mixed the paint as its brand', () => {
   const values = extractValues('LARKFIELD HARDWARE\nSATIN\nMP-6204 HARBOR MIST');
 

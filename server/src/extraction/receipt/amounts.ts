@@ -10,7 +10,8 @@ const NEGATIVE_PREFIX = /(?:^|\s)[-(](?:[$£€]|[A-Z]{2})?$/;
 
 /** Returns the last amount of money in `text`, in hundredths. */
 export function parseAmount(text: string): number | undefined {
-  const digitText = text.replace(/O(?=[.,]\d)|(?<=\d[.,]?O?)O/g, '0');
+  // Restores a zero that was read as the letter O, or is omitted as in ".75".
+  const digitText = text.replace(/O(?=[.,]\d)|(?<=\d[.,]?O?)O|^(?=\.\d)/g, '0');
   const match =
     [...digitText.matchAll(DECIMAL_AMOUNT)].at(-1) ?? [...digitText.matchAll(WHOLE_AMOUNT)].at(-1);
   if (!match) return undefined;

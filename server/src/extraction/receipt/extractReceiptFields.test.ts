@@ -8,6 +8,7 @@ describe('cost', () => {
     ['the subtotal and cash', 'SUBTOTAL  20.00\nTAX  1.60\nTOTAL  21.60\nCASH  50.00'],
     ['other totals', 'TOTAL  21.60\nTOTAL TAX  1.60\nTOTAL SAVINGS  4.00'],
     ['the total before rounding', 'TOTAL  21.62\nROUNDING  -0.02\nTOTAL  21.60'],
+    ['the total before tax', 'Food total  20.00\nTax  1.60\nBalance due  21.60'],
     ['a tax summary', 'TOTAL  21.60\nVAT SUMMARY\nTOTAL  18.00  3.60'],
     ['the balance after a deposit', 'Total  21.60\nDeposit  -10.00\nBalance due  11.60'],
     ['a paid balance', 'Total  21.60\nPaid  21.60\nAmount due  0.00'],
@@ -18,6 +19,7 @@ describe('cost', () => {
 
   it.each([
     ['below its caption', 'DATE          AMOUNT DUE\n03/24/2025    $21.60'],
+    ['as the only amount', 'DAY PASS  21.60\nPAID BY CARD'],
     ['with a misread caption', 'Tofal:  21. 60'],
     ['from the cash and the change', 'BOLTS  20.00\nTO GO  21.60\nCASH  50.00\nCHANGE  28.40'],
     ['from the subtotal and the tax', 'SUBTOTAL  20.00\nTAX  1.60\nVISA  21.60'],
@@ -30,6 +32,10 @@ describe('cost', () => {
     'BOLTS  12.00\nNUTS  8.00\nSUBTOTAL  20.00\nTAX  1.60',
   ])('is omitted when the photo cuts off the total', text => {
     expect(extractValues(text).cost).toBeUndefined();
+  });
+
+  it('is omitted when the payment contradicts the total', () => {
+    expect(extractValues('TOTAL  21.68\nCASH  21.60\nCHANGE  0.00').cost).toBeUndefined();
   });
 });
 

@@ -5,7 +5,7 @@ import { findModel, findSerial } from '../label/identifiers';
 import { findMatchingLine, type Row } from '../layout';
 import { findProductType } from '../productTypes';
 import { calculateExpiry, findPrintedExpiry } from '../warranty';
-import { listAmountRows } from './amountRows';
+import { listAmountRows, type AmountRow } from './amountRows';
 import { parseAmount } from './amounts';
 import { findBusinessName } from './findBusinessName';
 import { findCurrency } from './findCurrency';
@@ -15,8 +15,19 @@ import { findTotal } from './findTotal';
 import { omitCustomerBlock } from './omitCustomerBlock';
 
 const RECEIPT_TERM = /INV[O0]ICE|^\W*(?:SALES ?)?RECEIPT|SUB.?TOTAL|CASHIER|WORK ?ORDER/i;
+/** These mark a receipt only together with an amount. */
+const PAYMENT_TERM = /\b(?:CASH|CARD|VISA|PAID|TICKET|VAT|TAX)\b|THANK ?YOU/i;
 const REPAIR_TERM =
   /\bLABOU?R\b|TECHNICIAN|DIAGNOS|SERVICE ?(?:CALL|DATE|INVOICE)|WORK ?(?:ORDER|PERFORMED)|CALL.?OUT|\bREPAIR(?:ED)?\b(?! ?KIT)|\bREPLACED\b/i;
+
+function isReceipt(lines: TextLine[], amountRows: AmountRow[]): boolean {
+  const hasTerm = (pattern: RegExp) => lines.some(({ text }) => pattern.test(text));
+  return (
+    hasTerm(RECEIPT_TERM) ||
+    amountRows.some(({ role }) => role !== 'other') ||
+    (amountRows.length > 0 && hasTerm(PAYMENT_TERM))
+  );
+}
 
 function appendNoun(subject: Candidate | undefined, noun: string): Candidate | undefined {
   return subject && { ...subject, value: `${subject.value} ${noun}` };
@@ -39,8 +50,7 @@ export function extractReceiptFields(
 ): Candidates | undefined {
   const lines = rows.flatMap(row => row.lines);
   const amountRows = listAmountRows(rows);
-  const hasPaymentRow = amountRows.some(({ role }) => role !== 'other');
-  if (!hasPaymentRow && !findMatchingLine(lines, RECEIPT_TERM)) return undefined;
+  if (!isReceipt(lines, amountRows)) return undefined;
 
   const issuerLines = omitCustomerBlock(lines);
   const contractorName = findBusinessName(issuerLines);

@@ -1,7 +1,7 @@
 import type { TextLine } from '../../recognition/TextRecognizer';
 import type { Candidate } from '../Candidate';
 import { LEGAL_FORM, POSTAL_ADDRESS, restoreLegalForm, WEB_ADDRESS } from '../companyNames';
-import { areAligned, findLineAbove, findMatchingLine } from '../layout';
+import { areAligned, findLineAbove, findLineBelow, findMatchingLine } from '../layout';
 import { parseDates } from '../parseDates';
 import { formatName, getLetters, joinPatterns } from '../text';
 import { parseAmount } from './amounts';
@@ -21,15 +21,15 @@ const BOILERPLATE = joinPatterns(
   CONTACT_DETAIL,
   WEB_ADDRESS,
   /RECEIPT|INV[O0]ICE|ESTIMATE|STATEMENT|FACTURE|RECHNUNG|WELCOME|THANK|DUPLICATE|REPRINT|SURVEY/,
-  /!$|CUSTOMER|CASHIER|DESCRIPTION|FEEDBACK|\b(?:ORDER|COPY$|QTY|AMOUNT|TOTAL)\b/,
+  /!$|CUSTOMER|CASHIER|DESCRIPTION|FEEDBACK|\b(?:ORDER|COPY$|QTY|AMOUNT|^TOTAL)\b/,
   /^(?:TEL|PHONE|FAX|DATE|TIME|TABLE|SERVER|GUESTS?|CHECK|GST|VAT|TAX|REG|CASH|SALE|PAID|ITEM)\b/,
 );
-const NAME_CONTINUATION = /^(?:&|AND\b|\()/i;
+const CAPTION_OR_SLOGAN = /:|(?: [a-z]+){3}/;
+const NAME_CONTINUATION = /^(?:&|AND\b|\(|(?:TRADING|ENTERPRISES?|COMPANY|SERVICES)$)/i;
 
 function parseName(text: string): string | undefined {
   const legalForm = LEGAL_FORM.exec(text);
-  // Any other line with a colon is a caption and its value.
-  if (!legalForm && text.includes(':')) return undefined;
+  if (!legalForm && CAPTION_OR_SLOGAN.test(text)) return undefined;
 
   const nameText = legalForm ? text.slice(0, legalForm.index + legalForm[0].length) : text;
   const name = nameText.replace(NAME_PREFIX, '').replace(NAME_SUFFIX, '').replace(DECORATION, '');
@@ -64,13 +64,20 @@ function findTradeNameLine(header: TextLine[], nameLines: TextLine[]): TextLine 
   );
 }
 
-/** Prepends the line above when `line` is only the end of a wrapped name. */
+function isWrapped(upper: TextLine, lower: TextLine): boolean {
+  return (
+    upper.text.endsWith('&') ||
+    NAME_CONTINUATION.test(lower.text) ||
+    lower.text.search(LEGAL_FORM) === 0
+  );
+}
+
+/** Joins a name that is printed on two lines. */
 function unwrapName(line: TextLine, nameLines: TextLine[]): string {
-  const isContinuation = NAME_CONTINUATION.test(line.text) || line.text.search(LEGAL_FORM) === 0;
   const above = findLineAbove(nameLines, line);
-  return above && (isContinuation || above.text.endsWith('&'))
-    ? `${above.text} ${line.text}`
-    : line.text;
+  const below = findLineBelow(nameLines, line);
+  if (above && isWrapped(above, line)) return `${above.text} ${line.text}`;
+  return below && isWrapped(line, below) ? `${line.text} ${below.text}` : line.text;
 }
 
 /** `lines` are in reading order. A registered company name takes precedence over a trade name. */

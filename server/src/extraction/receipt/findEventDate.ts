@@ -1,11 +1,13 @@
 import { addDays } from 'date-fns/addDays';
-import type { Candidate } from '../Candidate';
+import { distance } from 'fastest-levenshtein';
+import { selectBestCandidate, type Candidate } from '../Candidate';
 import type { CaptionedDate } from '../captionedDates';
 
 const UNRELATED_CAPTION =
   /DUE|EXP(?!RESS)|VALID|UNTIL|THROUGH|BEFORE|RETURN|NEXT|ENDS|BY$|WARRANTY|GUARANTEE|MF[GD]|MANUFACT/;
 /** In order of precedence. */
 const EVENT_CAPTIONS = [/SERVICE|PURCHASE|COMPLETED|INSTALL/, /DATE|DATUM|FECHA|ISSUED/];
+const LEGIBLE_CONFIDENCE = 0.9;
 
 /** The purchase or service date. A date in a future year is a misreading or a deadline. */
 export function findEventDate(dates: CaptionedDate[], now: Date): Candidate | undefined {
@@ -18,5 +20,11 @@ export function findEventDate(dates: CaptionedDate[], now: Date): Candidate | un
     eventDates.filter(({ caption }) => pattern.test(caption)),
   );
   const date = captionedDate ?? eventDates[0];
-  return date && { value: date.value, confidence: date.confidence * (captionedDate ? 1 : 0.9) };
+  if (!date || date.confidence >= LEGIBLE_CONFIDENCE) return date;
+
+  // An uncaptioned date that differs by one digit is another copy, and one of the two is misread.
+  const copies = eventDates.filter(
+    ({ value, caption }) => caption === '' && distance(value, date.value) <= 1,
+  );
+  return selectBestCandidate([date, ...copies]);
 }

@@ -5,13 +5,13 @@ import { groupRows } from '../layout';
 import { joinPatterns } from '../text';
 import { parseAmount } from './amounts';
 
-const PHONE_CAPTION = /\b(?:T[EÉ]L(?:EPHONE|EFON)?|PHONE|PH|CALL(?: ?US)?)(?:\W*NO)?(?![A-Z])/i;
+const PHONE_CAPTION = /\b(?:T[EÉ][L1](?:EPHONE|EFON)?|PHONE|PH|CALL(?: ?US)?)(?:\W*NO)?(?![A-Z])/i;
 const LEADING_NUMBER = /^\+?\(?\d+\)?(?:[ .-]{0,3}\(?\d{2,}\)?){0,4}/;
 
 /** Formats that identify a phone number without a caption. */
 export const PHONE_NUMBER = joinPatterns(
   // North American
-  /(?<![\d-])(?:1[ .-])?(?:\(\d{3}\)[ -]*|\d{3}[ .-]{1,3})\d{3}[ .-]{1,3}\d{4}(?![\d-])/,
+  /(?<![\d-])(?:1[ .-])?(?:\(\d{3}\)[ -]*|\d{3}[ .-]{1,3})\d{3}[ .-]{0,3}\d{4}(?![\d-])/,
   /(?<![\w#-])[2-9]\d\d-\d{4}(?![\w-])/,
   // International
   /\+\d{1,3}(?:[ -]?\d){7,11}(?!\d)/,

@@ -30,7 +30,7 @@ export class PaddleTextRecognizer implements TextRecognizer, OnModuleInit, OnApp
     const { image, quads } = await this.detectUprightLines(photo);
     const skewAngle = getSkewAngle(quads);
     const lines = await Promise.all(
-      skipFinePrint(quads).map(async quad => ({
+      quads.map(async quad => ({
         ...(await this.recognizeLine(image, quad)),
         ...getLevelBounds(quad, skewAngle),
       })),
@@ -40,7 +40,7 @@ export class PaddleTextRecognizer implements TextRecognizer, OnModuleInit, OnApp
 
   /** Detects a second time when the text is turned or small, since the detector merges such lines. */
   private async detectUprightLines(photo: RgbImage) {
-    const quads = await this.workers.detectLines(photo);
+    const quads = skipFinePrint(await this.workers.detectLines(photo));
     const rotation = await findUprightRotation(quads, (quad, isFlipped) =>
       this.workers.recognizeLine(photo, quad, isFlipped),
     );
@@ -49,7 +49,7 @@ export class PaddleTextRecognizer implements TextRecognizer, OnModuleInit, OnApp
 
     const pipeline = region ? openImage(photo).extract(region) : openImage(photo);
     const image = await renderImage(pipeline.rotate(rotation));
-    return { image, quads: await this.workers.detectLines(image) };
+    return { image, quads: skipFinePrint(await this.workers.detectLines(image)) };
   }
 
   /** A vertical line in an upright image can read upward or downward. */

@@ -9,7 +9,8 @@ async function createHandler() {
     channelOrder: 'bgr',
     limitType: 'resize_long',
     maxSideLength: 1024,
-    boxScoreThreshold: 0.5,
+    // A line on curled paper fills its box poorly, and scores low.
+    boxScoreThreshold: 0.35,
     unclipRatio: 1.6,
     dilationKernelSize: 2,
   });

@@ -1,5 +1,7 @@
 import { measureQuad, type Quad } from './quads';
 
+/** A longer line, of more than about 100 characters, is part of a paragraph. */
+const MAX_LINE_ELONGATION = 40;
 /** Recognition time is proportional to elongation. This total is about 2,000 characters. */
 const MAX_TOTAL_ELONGATION = 800;
 
@@ -10,6 +12,7 @@ const MAX_TOTAL_ELONGATION = 800;
 export function skipFinePrint(quads: Quad[]): Quad[] {
   let totalElongation = 0;
   return quads
+    .filter(quad => measureQuad(quad).elongation <= MAX_LINE_ELONGATION)
     .toSorted((first, second) => measureQuad(first).elongation - measureQuad(second).elongation)
     .filter(quad => {
       totalElongation += measureQuad(quad).elongation;
