@@ -91,9 +91,7 @@ export async function insertTables(transaction: SqlExecutor, tables: Tables): Pr
   for (const name of TABLE_NAMES) await insertRows(transaction, name, rowsByTable[name]);
 
   const recordIds = tables.records.map(record => record.id);
-  for (const batch of splitIntoBatches(recordIds, ROWS_PER_STATEMENT)) {
-    await indexRecords(transaction, batch);
-  }
+  await indexRecords(transaction, recordIds);
 }
 
 /** Sets the paths and dimensions of existing photo rows. */

@@ -20,8 +20,7 @@ const FOREIGN_KEYS: [field: string, referencedTable: TableName][] = [
   ['taskId', 'maintenanceTasks'],
 ];
 
-function collectPrimaryKeys(tableName: TableName, rows: Row[]): Set<string> {
-  const fields = PRIMARY_KEYS[tableName] ?? ['id'];
+function collectUniqueKeys(tableName: TableName, rows: Row[], fields = ['id']): Set<string> {
   const keys = new Set<string>();
   rows.forEach((row, index) => {
     const key = fields.map(field => row[field]).join('/');
@@ -33,11 +32,14 @@ function collectPrimaryKeys(tableName: TableName, rows: Row[]): Set<string> {
   return keys;
 }
 
-/** Throws unless every primary key is unique and every foreign key refers to a row of `tables`. */
+/** Throws unless keys and photo paths are unique and every foreign key refers to a row. */
 export function assertIntegrity(tables: Tables): void {
   const keysByTable = new Map(
-    TABLE_NAMES.map(name => [name, collectPrimaryKeys(name, tables[name])]),
+    TABLE_NAMES.map(name => [name, collectUniqueKeys(name, tables[name], PRIMARY_KEYS[name])]),
   );
+  collectUniqueKeys('photos', tables.photos, ['filePath']);
+  collectUniqueKeys('photos', tables.photos, ['thumbnailPath']);
+
   for (const tableName of TABLE_NAMES) {
     tables[tableName].forEach((row: Row, index) => {
       for (const [field, referencedTable] of FOREIGN_KEYS) {

@@ -62,7 +62,7 @@ function ExportSteps() {
           message="Keep it as a backup, open it on a computer, or restore it on a new phone."
         />
         <ArchiveContents title="What’s included" rowCounts={rowCounts} />
-        <Footnote icon={LockOpen} text="The zip has no password, so keep it somewhere private." />
+        <Footnote icon={LockOpen} text="The zip has no password, so keep it private." />
       </ScreenContent>
       {creation.isPending ? (
         <ProgressFooter

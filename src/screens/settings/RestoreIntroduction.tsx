@@ -19,7 +19,7 @@ export function RestoreIntroduction() {
       <CardList>
         <ListRow
           title="You see it first"
-          subtitle="Gable checks the zip and shows what it holds."
+          subtitle="Gable checks the whole zip and shows what it holds before adding anything."
           leading={<IconTile icon={Eye} />}
         />
         <ListRow
@@ -29,7 +29,7 @@ export function RestoreIntroduction() {
         />
         <ListRow
           title="Missing photos return"
-          subtitle="Records that lost their photos get them back."
+          subtitle="If your records came back from a backup without their photos, this adds them."
           leading={<IconTile icon={Images} />}
         />
       </CardList>

@@ -67,7 +67,7 @@ export function RestorePreviewContent({ unpacked, summary }: RestorePreviewConte
           tone="warning"
           icon={ImageOff}
           title={`${formatCount(missingPhotoCount, 'photo')} missing from this zip`}
-          message="Each keeps its place, so another export can bring it back later."
+          message="Restoring a complete export later fills in the gaps."
         />
       )}
       {excessPhotoCount > 0 && (

@@ -3,10 +3,11 @@ import type { RestoreSummary } from '../../services/archive/restoreArchive';
 
 /** Lists what a restore adds, such as "2 records, 3 photos and 1 task". */
 export function formatRestoreChanges(summary: RestoreSummary): string {
-  const { newRowCounts, recoveredPhotoCount } = summary;
+  const { newRowCounts, missingPhotoCount, recoveredPhotoCount } = summary;
   const counts: [count: number, noun: string][] = [
     [newRowCounts.records, 'record'],
-    [newRowCounts.photos, 'photo'],
+    [newRowCounts.photos - missingPhotoCount, 'photo'],
+    [missingPhotoCount, 'photo placeholder'],
     [recoveredPhotoCount, 'missing photo'],
     [newRowCounts.maintenanceTasks, 'task'],
     [newRowCounts.taskCompletions, 'task history entry'],
