@@ -67,6 +67,10 @@ body {
 #app div:has(+ input[role='switch']:checked) {
   margin-left: -29px !important;
 }
+/* A browser scrolls an overflow: hidden container to reveal a focused field, which shifts a sheet. */
+#app [role='dialog'] > div {
+  overflow: clip !important;
+}
 #splash {
   position: absolute;
   inset: 0;

@@ -8,8 +8,10 @@ const BADGE_PATHS = {
   success: 'm116 102 6 6 11-12',
 };
 
+export type ArchiveBadge = keyof typeof BADGE_PATHS;
+
 /** Paperwork in a storage box, with a badge. */
-export function ArchiveIllustration({ badge }: { badge: keyof typeof BADGE_PATHS }) {
+export function ArchiveIllustration({ badge }: { badge: ArchiveBadge }) {
   const colors = useColors();
   return (
     <Svg aria-hidden width={160} height={128} viewBox="0 0 160 128">

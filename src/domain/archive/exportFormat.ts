@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BYTES_PER_MEGABYTE } from '../byteCount';
-import { TABLE_NAMES, type TableName } from './exportTables';
+import { TABLE_NAMES, timestampSchema, type TableName } from './exportTables';
 
 /** docs/data-formats.md describes the format. Every later release must restore every version. */
 export const EXPORT_FORMAT_VERSION = 1;
@@ -16,7 +16,7 @@ export const MAX_RESTORE_JSON_BYTE_COUNT = 100 * BYTES_PER_MEGABYTE;
 
 export const manifestSchema = z.object({
   formatVersion: z.literal(EXPORT_FORMAT_VERSION),
-  exportedAt: z.iso.datetime(),
+  exportedAt: timestampSchema,
   rowCounts: z.record(z.enum(TABLE_NAMES), z.int().nonnegative()),
 });
 

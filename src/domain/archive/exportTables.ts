@@ -5,8 +5,16 @@ import { RECORD_KINDS, SHEENS } from '../record';
 
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 const titleSchema = z.string().min(1).max(120);
-const optionalTextSchema = z.string().nullable();
+const optionalTextSchema = z
+  .string()
+  .nullable()
+  .transform(text => text || null);
 const categorySchema = z.object({ id: idSchema, name: z.string().regex(/\S/) });
+
+/** Converts to the stored form, in which string order is chronological order. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform(text => new Date(text).toISOString());
 
 /**
  * The tables of an export, referenced tables first. The rules mirror the database's constraints
@@ -32,8 +40,8 @@ export const ROW_SCHEMAS = {
       contractorPhone: z.string().min(7).max(20).nullable(),
       notes: optionalTextSchema,
       parentRecordId: idSchema.nullable(),
-      createdAt: z.iso.datetime(),
-      updatedAt: z.iso.datetime(),
+      createdAt: timestampSchema,
+      updatedAt: timestampSchema,
     })
     .refine(
       ({ id, kind, parentRecordId }) =>
@@ -57,7 +65,7 @@ export const ROW_SCHEMAS = {
     role: z.enum(PHOTO_ROLES),
     width: z.int().positive(),
     height: z.int().positive(),
-    createdAt: z.iso.datetime(),
+    createdAt: timestampSchema,
   }),
   aiSuggestions: z.object({
     recordId: idSchema.nullable(),

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
-import { ArchiveIllustration } from '../../components/artwork/ArchiveIllustration';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyListView } from '../../components/EmptyListView';
 import { IconTile } from '../../components/IconTile';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ListRow } from '../../components/ListRow';
@@ -14,6 +12,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatByteCount } from '../../domain/byteCount';
 import { formatCount, joinParts } from '../../domain/text';
 import type { ExportedArchive } from '../../services/archive/exportArchive';
+import { ArchiveHeader } from './ArchiveHeader';
 
 const MAX_LISTED_TITLE_COUNT = 3;
 
@@ -39,8 +38,8 @@ export function ExportResult({ archive, isShared, onShare }: ExportResultProps) 
   return (
     <>
       <ScreenContent hasFooter>
-        <EmptyListView
-          illustration={<ArchiveIllustration badge={isShared ? 'success' : 'export'} />}
+        <ArchiveHeader
+          badge={isShared ? 'success' : 'export'}
           title={title}
           message={
             isShared
@@ -48,6 +47,14 @@ export function ExportResult({ archive, isShared, onShare }: ExportResultProps) 
               : 'It isn’t saved anywhere yet. Share it to a cloud drive or a computer.'
           }
         />
+        {missingPhotoTitles.length > 0 && (
+          <InlineAlert
+            tone="warning"
+            icon={ImageOff}
+            title={`${formatCount(missingPhotoTitles.length, 'photo')} left out`}
+            message={`This phone is missing photos of ${formatRecordTitles(missingPhotoTitles)}. Everything else is in the export.`}
+          />
+        )}
         <Card>
           <ListRow
             title={fileName}
@@ -59,14 +66,6 @@ export function ExportResult({ archive, isShared, onShare }: ExportResultProps) 
             leading={<IconTile icon={FileArchive} />}
           />
         </Card>
-        {missingPhotoTitles.length > 0 && (
-          <InlineAlert
-            tone="warning"
-            icon={ImageOff}
-            title={`${formatCount(missingPhotoTitles.length, 'photo')} left out`}
-            message={`This phone is missing photos of ${formatRecordTitles(missingPhotoTitles)}. Everything else is in the export.`}
-          />
-        )}
       </ScreenContent>
       <ScreenFooter>
         {isShared ? (

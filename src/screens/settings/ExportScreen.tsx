@@ -1,9 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { ArchiveIllustration } from '../../components/artwork/ArchiveIllustration';
 import { Button } from '../../components/Button';
-import { EmptyListView } from '../../components/EmptyListView';
 import { Footnote } from '../../components/Footnote';
 import { InlineAlert } from '../../components/InlineAlert';
 import { NavigationBar } from '../../components/NavigationBar';
@@ -13,6 +11,7 @@ import { getUserMessage } from '../../domain/errors';
 import { useExportArchive, useShareArchive, useStoredRowCounts } from '../../hooks/useArchive';
 import type { ExportedArchive } from '../../services/archive/exportArchive';
 import { ArchiveContents } from './ArchiveContents';
+import { ArchiveHeader } from './ArchiveHeader';
 import { ExportResult } from './ExportResult';
 import { ProgressFooter } from './ProgressFooter';
 
@@ -45,8 +44,8 @@ function ExportSteps() {
   if (Object.values(rowCounts).every(count => count === 0)) {
     return (
       <ScreenContent>
-        <EmptyListView
-          illustration={<ArchiveIllustration badge="export" />}
+        <ArchiveHeader
+          badge="export"
           title="Nothing to export yet"
           message="Once you’ve added a record, come back to save a copy of everything."
         />
@@ -56,8 +55,8 @@ function ExportSteps() {
   return (
     <>
       <ScreenContent hasFooter>
-        <EmptyListView
-          illustration={<ArchiveIllustration badge="export" />}
+        <ArchiveHeader
+          badge="export"
           title="Everything in one file"
           message="Keep it as a backup, open it on a computer, or restore it on a new phone."
         />

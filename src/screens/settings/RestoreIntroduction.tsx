@@ -1,18 +1,17 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Images from 'lucide-react-native/icons/images';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { ArchiveIllustration } from '../../components/artwork/ArchiveIllustration';
 import { CardList } from '../../components/Card';
-import { EmptyListView } from '../../components/EmptyListView';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ScreenContent } from '../../components/Screen';
+import { ArchiveHeader } from './ArchiveHeader';
 
 export function RestoreIntroduction() {
   return (
     <ScreenContent hasFooter>
-      <EmptyListView
-        illustration={<ArchiveIllustration badge="restore" />}
+      <ArchiveHeader
+        badge="restore"
         title="Bring your records back"
         message="Choose a zip made with Export all, on this phone or your old one."
       />

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { ArchiveIllustration } from '../../components/artwork/ArchiveIllustration';
-import { EmptyListView } from '../../components/EmptyListView';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ScreenContent } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -13,6 +11,7 @@ import { formatCount } from '../../domain/text';
 import type { RestoreSummary } from '../../services/archive/restoreArchive';
 import type { UnpackedExport } from '../../services/archive/unpackArchive';
 import { ArchiveContents } from './ArchiveContents';
+import { ArchiveHeader } from './ArchiveHeader';
 import { formatRestoreChanges } from './formatRestoreChanges';
 
 function getHeaderTexts(summary: RestoreSummary) {
@@ -48,10 +47,8 @@ export function RestorePreviewContent({ unpacked, summary }: RestorePreviewConte
 
   return (
     <ScreenContent hasFooter>
-      <EmptyListView
-        illustration={
-          <ArchiveIllustration badge={hasChanges || hasWithheldRows ? 'restore' : 'success'} />
-        }
+      <ArchiveHeader
+        badge={hasChanges || hasWithheldRows ? 'restore' : 'success'}
         {...headerTexts}
       />
       {hasWithheldRows && (

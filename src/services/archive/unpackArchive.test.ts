@@ -7,7 +7,7 @@ import {
   replaceEntries,
   restoreZip,
 } from '../../../test/support/archives';
-import { addRecord } from '../../../test/support/builders';
+import { addRecord, listStoredRecords } from '../../../test/support/builders';
 import { createTestDevice } from '../../../test/support/testDevice';
 
 let source;
@@ -32,6 +32,7 @@ const expectRefusal = (editedZip, message) =>
 it.each([
   ['entries that start with ./', () => renameEntries(zip, path => `./${path}`)],
   ['an entry for the root directory', () => replaceEntries(zip, { '/': '' })],
+  ['empty text for null', () => editJsonEntry(zip, 'data/records.json', { brand: '' })],
   ['an unknown field', () => editJsonEntry(zip, 'data/records.json', { color: 'red' })],
   [
     'a byte order mark and CRLF line ends',
@@ -44,6 +45,16 @@ it.each([
   await restoreZip(target, createZip());
 
   expect(await readUserData(target)).toEqual(await readUserData(source));
+});
+
+it('converts a timestamp with an offset to UTC', async () => {
+  const updatedAt = '2027-01-08T09:41:00+05:30';
+
+  await restoreZip(target, editJsonEntry(zip, 'data/records.json', { updatedAt }));
+
+  expect(await listStoredRecords(target)).toMatchObject([
+    { updatedAt: '2027-01-08T04:11:00.000Z' },
+  ]);
 });
 
 it.each(['../note.txt', 'photos/../../note.txt', '..\\note.txt', '/note.txt', 'C:\\note.txt'])(
