@@ -286,6 +286,26 @@ describe('Restore', () => {
     await expectNoChange();
   });
 
+  it('is offered on empty Home, which then lists the records', async () => {
+    selectZip(zip);
+    await renderApp(device);
+
+    await pressButton(/^Restore from an export/);
+    await pressButton('Choose a file');
+    await pressButton('Restore');
+    await expectText('Restore complete');
+    await pressButton('Back');
+
+    await expectText('Door seal');
+  });
+
+  it('shows no error when the picker is cancelled', async () => {
+    await chooseFile();
+
+    await expectText('Choose a file');
+    expect(screen.queryByText('Couldn’t restore')).toBeNull();
+  });
+
   it('brings back the links, photo bytes, history and due date on a fresh install', async () => {
     await restoreThroughScreens(zip);
 

@@ -1,7 +1,9 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { ArchiveIllustration } from '../../components/artwork/ArchiveIllustration';
 import { Button } from '../../components/Button';
+import { EmptyListView } from '../../components/EmptyListView';
 import { Footnote } from '../../components/Footnote';
 import { InlineAlert } from '../../components/InlineAlert';
 import { NavigationBar } from '../../components/NavigationBar';
@@ -44,8 +46,8 @@ function ExportSteps() {
   if (Object.values(rowCounts).every(count => count === 0)) {
     return (
       <ScreenContent>
-        <ArchiveHeader
-          badge="export"
+        <EmptyListView
+          illustration={<ArchiveIllustration badge="export" />}
           title="Nothing to export yet"
           message="Once you’ve added a record, come back to save a copy of everything."
         />
