@@ -17,6 +17,8 @@ export const titleSchema = lineSchema.min(1, 'Enter a title.');
 
 export const notesSchema = z
   .string()
+  // SQLite text is read only up to its first NUL character.
+  .overwrite(text => text.replaceAll('\0', ''))
   .trim()
   .max(MAX_NOTES_LENGTH, `Use ${formatNumber(MAX_NOTES_LENGTH)} characters or fewer.`)
   .transform(convertEmptyToNull);
