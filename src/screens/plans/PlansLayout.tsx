@@ -3,11 +3,14 @@ import clsx from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoofIllustration } from '../../components/artwork/RoofIllustration';
 import { IconButton } from '../../components/IconButton';
 import { Typography } from '../../components/Typography';
 import { useIsShortScreen } from './useIsShortScreen';
+
+/** On a narrower screen, the `display` variant wraps the first launch title. */
+const MIN_DISPLAY_TITLE_WIDTH = 390;
 
 interface PlansLayoutProps {
   title: string;
@@ -25,6 +28,7 @@ export function PlansLayout({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isShort = useIsShortScreen();
+  const isNarrow = useSafeAreaFrame().width < MIN_DISPLAY_TITLE_WIDTH;
   return (
     <View className="flex-1 bg-background">
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -52,7 +56,7 @@ export function PlansLayout({
           style={{ paddingBottom: insets.bottom }}
         >
           <View className={isShort ? 'gap-0.5' : 'gap-2'}>
-            <Typography variant={isShort ? 'title' : 'display'} role="heading">
+            <Typography variant={isShort || isNarrow ? 'title' : 'display'} role="heading">
               {title}
             </Typography>
             <Typography variant={isShort ? 'caption' : 'body'} color="text-secondary">
