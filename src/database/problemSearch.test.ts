@@ -65,6 +65,18 @@ describe('what counts as a hit', () => {
     expect(await searchTitles(text)).toEqual([]);
   });
 
+  it('reads an identifier with a separator as one word', async () => {
+    await addRecords({ title: 'Trim', kind: 'paint', colorCode: '2150-40' }, { model: 'KM-40' });
+
+    expect(await searchTitles('2150-40')).toEqual(['Trim']);
+  });
+
+  it('ignores another item’s one-word symptom beside a named item', async () => {
+    await addRecords('Oven', 'Smoke alarm');
+
+    expect(await searchTitles('oven beeping')).toEqual(['Oven']);
+  });
+
   it('does not correct a word that matches as typed', async () => {
     await addRecords('Planter', 'Platter');
 
@@ -168,6 +180,18 @@ describe('ranking', () => {
       'attic tv',
       { title: 'Television', roomName: 'Attic' },
       { title: 'TV' },
+    ],
+    [
+      'a title outside the vocabulary over a symptom',
+      'pond not draining',
+      createOther('Pond'),
+      { title: 'Dishwasher' },
+    ],
+    [
+      'a symptom over a title with its location',
+      'no power in the nursery',
+      { title: 'Fuse box' },
+      { title: 'Nursery monitor' },
     ],
   ])('prefers %s', async (_description, searchText, expectedFirst, expectedSecond) => {
     await addRecords(expectedFirst, expectedSecond);

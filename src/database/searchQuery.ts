@@ -3,7 +3,11 @@ import type { MatchMode, SearchClause } from '../domain/search/clause';
 import { buildItemClauses } from '../domain/search/itemClauses';
 import { listKeywords, tokenizeQuery } from '../domain/search/query';
 import { canBeMisspelled, findCorrection, getMaxEditCount } from '../domain/search/spelling';
-import { buildTextClauses, isExactVariant } from '../domain/search/textClauses';
+import {
+  buildTextClauses,
+  isExactVariant,
+  joinIdentifierParts,
+} from '../domain/search/textClauses';
 import { SEARCH_TABLES } from './searchIndex';
 
 export const MODE_TABLES: Record<MatchMode, string> = {
@@ -86,16 +90,16 @@ export interface SearchPlan {
 
 /** Turns `searchText` into clauses. Spelling is corrected only for words that match nothing. */
 export async function planSearch(database: SqlExecutor, searchText: string): Promise<SearchPlan> {
-  let tokens = tokenizeQuery(searchText);
-  let textClauses = await selectTextClauses(database, tokens);
-  const corrections = await findCorrections(database, tokens, textClauses);
-  if (corrections.size > 0) {
-    tokens = tokens.map(token => corrections.get(token) ?? token);
-    textClauses = await selectTextClauses(database, tokens);
-  }
-  const indexedKeywords = textClauses.flatMap(({ mode, terms }) => (mode === 'exact' ? terms : []));
+  const typedTokens = tokenizeQuery(searchText);
+  const typedClauses = await selectTextClauses(database, typedTokens);
+  const corrections = await findCorrections(database, typedTokens, typedClauses);
+  const tokens = joinIdentifierParts(typedTokens, typedClauses).map(
+    token => corrections.get(token) ?? token,
+  );
+  const isRewritten = tokens.join(' ') !== typedTokens.join(' ');
+  const textClauses = isRewritten ? await selectTextClauses(database, tokens) : typedClauses;
   return {
-    clauses: [...textClauses, ...buildItemClauses(tokens, indexedKeywords)],
+    clauses: [...textClauses, ...buildItemClauses(tokens, textClauses)],
     corrections: [...corrections.values()],
   };
 }

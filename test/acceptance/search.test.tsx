@@ -228,3 +228,43 @@ describe('the Records search box', () => {
     await waitFor(() => expect(listTitles()).toEqual(expectedTitles));
   });
 });
+
+describe('a Records filter whose category is gone', () => {
+  async function filterAndOpenCategory(filterName, categoryName) {
+    await addRecord(device, { title: 'Oven', roomName: 'Kitchen', tagNames: ['gas'] });
+    await addRecord(device, { title: 'Mower', roomName: 'Shed', tagNames: ['petrol'] });
+    await renderApp(device);
+    await openTab('Records');
+    await pressButton(new RegExp(`^${filterName},`));
+    await pressRadio(categoryName);
+    await openTab('Settings');
+    await pressButton(new RegExp(`^${filterName}s`));
+    await pressButton(new RegExp(`^${categoryName},`));
+  }
+
+  async function expectUnfilteredRecords() {
+    await pressButton('Back');
+    await openTab('Records');
+    await waitFor(() => expect(listButtonNames(/^(Oven|Mower),/)).toHaveLength(2));
+  }
+
+  it('is dropped when its room is deleted', async () => {
+    await filterAndOpenCategory('Room', 'Shed');
+
+    await pressButton('Delete');
+    await pressButton('Delete room');
+
+    await expectUnfilteredRecords();
+  });
+
+  it('is dropped when its tag is merged into another', async () => {
+    await filterAndOpenCategory('Tag', 'petrol');
+
+    await pressButton('Rename');
+    await typeText('Tag name', 'gas');
+    await pressButton('Save');
+    await pressButton('Merge tags');
+
+    await expectUnfilteredRecords();
+  });
+});

@@ -41,8 +41,9 @@ export const HIT_WEIGHTS = {
   problemOfNamedItem: 0.6,
   /** "frid", for a refrigerator. */
   synonymPrefix: 0.5,
-  /** In a title, these two stay below an exact hit in any field. */
+  /** In a title, these three stay below an exact hit in any field. */
   weakSymptom: 0.3,
+  locationOfSymptom: 0.3,
   shortPrefix: 0.3,
 };
 

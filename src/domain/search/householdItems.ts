@@ -1,6 +1,7 @@
 import { stemmer } from 'stemmer';
 import { isStopWord } from './stopWords';
-import { GENERIC_PROBLEM_WORDS, VOCABULARY } from './vocabulary';
+import { tokenizeText } from './tokenize';
+import { GENERIC_PROBLEM_WORDS, LOCATION_WORDS, VOCABULARY } from './vocabulary';
 
 /** A vocabulary entry, prepared for search. */
 export interface HouseholdItem {
@@ -41,8 +42,8 @@ const SYMPTOMS = HOUSEHOLD_ITEMS.flatMap(item =>
   item.symptoms.map(symptom => ({ item, stems: symptom.split(' ').map(stemmer) })),
 );
 
-const PROBLEM_WORDS = GENERIC_PROBLEM_WORDS.trim().split(/\s+/);
-const PROBLEM_STEMS = new Set(PROBLEM_WORDS.map(stemmer));
+const PROBLEM_STEMS = new Set(tokenizeText(GENERIC_PROBLEM_WORDS).map(stemmer));
+const LOCATIONS = new Set(tokenizeText(LOCATION_WORDS));
 
 /** Returns the form in which the index holds `name`: two words joined, or more as a phrase. */
 function toIndexTerm(name: string): string {
@@ -65,11 +66,16 @@ export function isProblemWord(token: string): boolean {
   return PROBLEM_STEMS.has(stemmer(token));
 }
 
+export function isLocationWord(token: string): boolean {
+  return LOCATIONS.has(token);
+}
+
 export function isVocabularyWord(token: string): boolean {
   return (
     NAME_WORD_KEYS.has(getLookupKey(token)) ||
     SYMPTOM_STEMS.has(stemmer(token)) ||
-    isProblemWord(token)
+    isProblemWord(token) ||
+    isLocationWord(token)
   );
 }
 

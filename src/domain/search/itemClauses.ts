@@ -1,15 +1,26 @@
-import { assignWeight, HIT_WEIGHTS, RELATED_ITEM_FACTOR, type SearchClause } from './clause';
+import {
+  assignWeight,
+  DETAIL_COLUMNS,
+  HIT_WEIGHTS,
+  listClauseKeywords,
+  PRIMARY_COLUMNS,
+  RELATED_ITEM_FACTOR,
+  type SearchClause,
+} from './clause';
 import {
   findItemsByPrefix,
   findNamedItems,
   findSymptoms,
   getItemTerms,
+  isLocationWord,
   isProblemWord,
+  isVocabularyWord,
   listRelatedItems,
   type HouseholdItem,
   type ItemMention,
 } from './householdItems';
 import { listKeywords } from './query';
+import type { SearchColumn } from './searchableRecord';
 import { MIN_FRAGMENT_LENGTH } from './textClauses';
 
 /** Each item costs one index lookup for each of its names. */
@@ -29,21 +40,40 @@ function listNameHits(names: ItemMention[], problemWords: string[]): ItemHit[] {
   ]);
 }
 
-/**
- * A symptom is weak when the rest of the query names an item ("dryer has no heat"), or when it is
- * one word that the user's own records contain.
- */
+/** Returns the keywords that some record holds, exactly as typed, in one of `columns`. */
+function listExactKeywords(textClauses: SearchClause[], columns: SearchColumn[]): string[] {
+  return listClauseKeywords(
+    textClauses.filter(clause => clause.mode === 'exact' && clause.columns === columns),
+  );
+}
+
 function listSymptomHits(
   symptoms: ItemMention[],
   nameTokens: string[],
-  indexedKeywords: string[],
+  textClauses: SearchClause[],
 ): ItemHit[] {
-  return symptoms.map(({ item, tokens }) => {
-    const hasOtherSubject = nameTokens.some(token => !tokens.includes(token));
+  const primaryKeywords = listExactKeywords(textClauses, PRIMARY_COLUMNS);
+  const indexedKeywords = [...primaryKeywords, ...listExactKeywords(textClauses, DETAIL_COLUMNS)];
+  const locations = primaryKeywords.filter(isLocationWord);
+  // "Pond" is the subject of "pond not draining", although the vocabulary lacks it.
+  const subjects = [...nameTokens, ...primaryKeywords.filter(word => !isVocabularyWord(word))];
+
+  return symptoms.flatMap(({ item, tokens }) => {
+    const keywords = listKeywords(tokens);
+    const isOutsideSymptom = (token: string) => !tokens.includes(token);
+    // "Oven beeping" says nothing about the smoke alarm.
+    if (keywords.length === 1 && nameTokens.some(isOutsideSymptom)) return [];
+
+    // A word in the user's own records is better evidence than its usual meaning.
     const isIndexedWord =
       tokens.length === 1 && tokens.every(token => indexedKeywords.includes(token));
-    const weight = hasOtherSubject || isIndexedWord ? HIT_WEIGHTS.weakSymptom : HIT_WEIGHTS.symptom;
-    return { item, keywords: listKeywords(tokens), weight };
+    if (isIndexedWord || subjects.some(isOutsideSymptom))
+      return [{ item, keywords, weight: HIT_WEIGHTS.weakSymptom }];
+
+    return [
+      { item, keywords, weight: HIT_WEIGHTS.symptom },
+      { item, keywords: locations, weight: HIT_WEIGHTS.locationOfSymptom },
+    ];
   });
 }
 
@@ -79,9 +109,9 @@ function mergeHits(hits: ItemHit[]): [HouseholdItem, Map<string, number>][] {
 
 /**
  * Returns the clauses for the household items that `tokens` name or describe, most likely first.
- * `indexedKeywords` are the keywords that some record contains exactly as typed.
+ * `textClauses` are the text clauses of `tokens` that match a record.
  */
-export function buildItemClauses(tokens: string[], indexedKeywords: string[]): SearchClause[] {
+export function buildItemClauses(tokens: string[], textClauses: SearchClause[]): SearchClause[] {
   const names = findNamedItems(tokens);
   const nameTokens = names.flatMap(name => name.tokens);
   const isOutsideNames = (token: string) => !nameTokens.includes(token);
@@ -95,7 +125,7 @@ export function buildItemClauses(tokens: string[], indexedKeywords: string[]): S
 
   const hits = [
     ...listNameHits(names, problemWords),
-    ...listSymptomHits(symptoms, nameTokens, indexedKeywords),
+    ...listSymptomHits(symptoms, nameTokens, textClauses),
     ...listPrefixHits(tokens.at(-1)),
   ];
   const titleClauses = mergeHits([...hits, ...hits.flatMap(listRelatedHits)])
@@ -111,7 +141,7 @@ export function buildItemClauses(tokens: string[], indexedKeywords: string[]): S
     source: 'inference',
     mode: 'stem',
     ...getItemTerms(name.item),
-    columns: ['details'],
+    columns: DETAIL_COLUMNS,
     weights: assignWeight(listKeywords(name.tokens), HIT_WEIGHTS.synonymInDetails),
   }));
   return [...titleClauses, ...detailClauses];

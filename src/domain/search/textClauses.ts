@@ -13,6 +13,8 @@ import { hasDigit, isUnspacedScript } from './tokenize';
 
 /** The trigram index cannot find a shorter part, and most records contain any shorter prefix. */
 export const MIN_FRAGMENT_LENGTH = 3;
+/** Two shorter words, such as "tv 2", can occur in a serial by chance. */
+const MIN_JOINED_IDENTIFIER_LENGTH = 5;
 
 /** Returns one clause for each column weight. */
 function createClauses(
@@ -90,4 +92,22 @@ export function isExactVariant(candidate: SearchClause, clause: SearchClause): b
     candidate.terms[0] === clause.terms[0] &&
     candidate.columns === clause.columns
   );
+}
+
+/**
+ * Joins the adjacent `tokens` that `matchingClauses` found as one identifier. Otherwise the "40" of
+ * the color code "2150-40" would rank the model "KM-40" first.
+ */
+export function joinIdentifierParts(tokens: string[], matchingClauses: SearchClause[]): string[] {
+  const identifiers = matchingClauses
+    .flatMap(({ mode, terms }) => (mode === 'substring' ? terms : []))
+    .filter(term => term.length >= MIN_JOINED_IDENTIFIER_LENGTH);
+  const joinedTokens: string[] = [];
+  for (const token of tokens) {
+    const previousToken = joinedTokens.at(-1);
+    if (previousToken && identifiers.includes(previousToken + token))
+      joinedTokens.splice(-1, 1, previousToken + token);
+    else joinedTokens.push(token);
+  }
+  return joinedTokens;
 }

@@ -23,6 +23,12 @@ export const GENERIC_PROBLEM_WORDS = `
   switch tank timer torn tripping turn valve vent vibrating warm water weak wet wheel whistling
   wire wobbling wobbly worn`;
 
+/** Words that say where a problem is, and not what has it. */
+export const LOCATION_WORDS = `
+  attic backyard balcony basement bathroom bedroom cellar den dining downstairs garage garden guest
+  hall hallway home house inside kitchen landing laundry living loft lounge master nursery office
+  outside pantry patio porch study upstairs utility yard`;
+
 /** When items share a symptom and their records tie, the earlier entry ranks first. */
 export const VOCABULARY: VocabularyEntry[] = [
   // Heating, cooling and air

@@ -5,13 +5,15 @@ import { PaperworkIllustration } from '../../components/artwork/PaperworkIllustr
 import { Button } from '../../components/Button';
 import { EmptyListView } from '../../components/EmptyListView';
 import { useCanEdit } from '../../contexts/EntitlementContext';
+import { useIsStackedLayout } from '../../theme/layout';
 
 export function EmptyHomeView() {
   const navigation = useNavigation();
   const canEdit = useCanEdit();
+  const isStacked = useIsStackedLayout();
   return (
     <EmptyListView
-      illustration={<PaperworkIllustration />}
+      illustration={!isStacked && <PaperworkIllustration />}
       title={canEdit ? 'Start with one label' : 'Nothing saved yet'}
       message={
         canEdit

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import pluralize from 'pluralize';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Typography } from '../../components/Typography';
 import type { HomeCounts } from '../../database/homeCounts';
 import { formatNumber } from '../../domain/text';
@@ -18,16 +18,22 @@ interface CountTileProps {
   tab: keyof TabRoutes;
 }
 
+/** The three tiles fit side by side on a narrow screen, unless its text is enlarged. */
+function useAreTilesStacked(): boolean {
+  const { fontScale } = useWindowDimensions();
+  return useIsStackedLayout() && fontScale > 1;
+}
+
 function CountTile({ count, label, color, tab }: CountTileProps) {
   const navigation = useNavigation();
-  const isStacked = useIsStackedLayout();
+  const isStacked = useAreTilesStacked();
   return (
     <Pressable
       role="button"
       aria-label={`${formatNumber(count)} ${label}`}
       onPress={() => navigation.navigate('Tabs', { screen: tab })}
       className={clsx(
-        'rounded-panel border border-border bg-surface px-3.5 active:bg-surface-muted',
+        'rounded-panel border border-border bg-surface pl-3.5 pr-1 active:bg-surface-muted',
         isStacked ? 'flex-row items-center gap-3 py-2' : 'flex-1 py-3',
       )}
     >
@@ -36,7 +42,7 @@ function CountTile({ count, label, color, tab }: CountTileProps) {
         color={count > 0 ? color : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="min-w-8"
+        className="min-w-10"
       >
         {formatNumber(count)}
       </Typography>
@@ -56,7 +62,7 @@ export function HomeCountTiles({
   expiringWarrantyCount,
   overdueTaskCount,
 }: HomeCounts) {
-  const isStacked = useIsStackedLayout();
+  const isStacked = useAreTilesStacked();
   return (
     <View className={isStacked ? 'gap-2' : 'flex-row gap-2.5'}>
       <CountTile

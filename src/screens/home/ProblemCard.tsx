@@ -17,7 +17,7 @@ function FactPanel({ facts }: { facts: RecordFact[] }) {
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2 rounded-control bg-background px-3.5 py-2.5">
       {facts.map(({ label, value, isIdentifier }) => (
-        <View key={label} className="min-w-32 max-w-full grow">
+        <View key={label} className="min-w-24 max-w-full grow">
           <LabeledValue
             label={label}
             value={value}

@@ -12,12 +12,13 @@ export function SomethingBrokeScreen() {
   const [inputText, setInputText] = useState('');
   const searchText = normalizeLine(inputText);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen>
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <NavigationBar title="Something broke?" />
         <View className="px-gutter pb-2">
           <SearchField
             label="Describe the problem"
+            placeholder="What’s wrong?"
             autoFocus
             value={inputText}
             onChangeText={setInputText}
@@ -28,7 +29,7 @@ export function SomethingBrokeScreen() {
         ) : (
           <ProblemResults searchText={searchText} />
         )}
-      </Screen>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </Screen>
   );
 }
