@@ -159,9 +159,9 @@ describe('ranking', () => {
     ],
     [
       'the named item over another item’s symptom',
-      'dryer has no heat',
-      { title: 'Tumble dryer' },
-      { title: 'Furnace' },
+      'dishwasher gets no hot water',
+      { title: 'Dishwasher' },
+      { title: 'Water heater' },
     ],
     [
       'the item named first',

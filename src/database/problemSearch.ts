@@ -8,7 +8,7 @@ import { SEARCHABLE_COLUMNS, SEARCHABLE_TABLES } from './searchIndex';
 import { planSearch } from './searchQuery';
 import { buildMatchesTable, MATCHED_RECORDS, RELEVANCE_ORDER } from './searchRanking';
 
-export const MAX_MATCH_COUNT = 15;
+export const MAX_MATCH_COUNT = 10;
 
 type CardRow = Omit<ProblemMatch, 'lastContractor' | 'excerpt'> &
   Pick<HomeRecord, 'parentRecordId' | 'contractorPhone' | 'eventDate'>;

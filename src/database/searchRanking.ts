@@ -17,8 +17,9 @@ export const MATCHED_RECORDS =
   'matches CROSS JOIN records AS record ON record.row_id = matches.subject_row_id';
 
 /**
- * Orders `MATCHED_RECORDS` by score. A tie goes to the item that the query
- * names first, then to the typed words, the likelier item, the shorter title and the newer record.
+ * Orders `MATCHED_RECORDS` by score, rounded so that floating-point error breaks no tie. A tie goes
+ * to the item that the query names first, then to exact hits, other hits of the typed words, the
+ * likelier item, the shorter title and the newer record.
  */
 export const RELEVANCE_ORDER = `
   round(1000 * (matches.hit_score + (record.kind = 'appliance') * ${APPLIANCE_BONUS})) DESC,

@@ -12,11 +12,23 @@ export interface MatchExcerpt {
 const SEARCH_FIELDS: SearchField[] = Object.values(COLUMN_FIELDS).flat();
 const LEADING_WORD_COUNT = 2;
 const MAX_WORD_COUNT = 7;
+const BLOCK_WORD_COUNT = 50;
+
+/** Like `words.findIndex(isHit)`, but it tests a long text in blocks first. */
+function findFirstHitIndex(words: string[], isHit: (text: string) => boolean): number {
+  for (let offset = 0; offset < words.length; offset += BLOCK_WORD_COUNT) {
+    const block = words.slice(offset, offset + BLOCK_WORD_COUNT);
+    if (isHit(block.join(' '))) return offset + Math.max(0, block.findIndex(isHit));
+  }
+  return -1;
+}
 
 function buildSegments(text: string, isHit: (word: string) => boolean): MatchExcerpt['segments'] {
   const words = text.split(/\s+/);
   const startIndex =
-    words.length > MAX_WORD_COUNT ? Math.max(0, words.findIndex(isHit) - LEADING_WORD_COUNT) : 0;
+    words.length > MAX_WORD_COUNT
+      ? Math.max(0, findFirstHitIndex(words, isHit) - LEADING_WORD_COUNT)
+      : 0;
   const endIndex = startIndex + MAX_WORD_COUNT;
   const segments = words
     .slice(startIndex, endIndex)
