@@ -11,8 +11,8 @@ export function Card({ className, ...viewProps }: ViewProps) {
   );
 }
 
-export function Separator({ className }: { className?: string }) {
-  return <View className={clsx('h-px bg-border', className)} />;
+function Separator() {
+  return <View className="mx-3.5 h-px bg-border" />;
 }
 
 /** A card with a separator between its children. */
@@ -23,7 +23,7 @@ export function CardList({ children }: PropsWithChildren) {
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Separator className="mx-3.5" />}
+            {index > 0 && <Separator />}
             {row}
           </Fragment>
         ))}
@@ -46,7 +46,7 @@ export function CardSegment({
         isLast ? 'rounded-b-panel border-b' : 'pb-px',
       )}
     >
-      {!isFirst && <Separator className="mx-3.5" />}
+      {!isFirst && <Separator />}
       {children}
     </View>
   );

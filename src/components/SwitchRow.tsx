@@ -15,6 +15,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       trailing={
         <Switch
           aria-label={rowProps.title}
+          // Unlike View, the phone's Switch does not translate `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           thumbColor={colors.paper}

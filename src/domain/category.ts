@@ -13,7 +13,7 @@ export interface CategoryUsage extends Category {
   recordCount: number;
 }
 
-export const MAX_CATEGORY_NAME_LENGTH = 60;
+const MAX_CATEGORY_NAME_LENGTH = 60;
 
 export const categoryNameSchema = z
   .string()

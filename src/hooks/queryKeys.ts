@@ -32,7 +32,6 @@ export const queryKeys = {
   exportSummary: ['database', 'exportSummary'],
 
   products: ['products'],
-  notificationPermission: ['notificationPermission'],
   startup: ['startup'],
   recoveredDraft: ['recoveredDraft'],
   initialDraft: (routeKey: string) => ['initialDraft', routeKey],

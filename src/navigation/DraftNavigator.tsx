@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { FallbackScreen } from '../components/FallbackScreen';
 import type { DraftOrigin, RecordDraft } from '../domain/recordDraft';
 import { useInitialDraft } from '../hooks/useDraftQueries';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
@@ -7,7 +8,6 @@ import { PhotoReviewScreen } from '../screens/capture/PhotoReviewScreen';
 import { DraftPhotosScreen } from '../screens/photos/DraftPhotosScreen';
 import { PhotoReadingScreen } from '../screens/reading/PhotoReadingScreen';
 import { RecordEditorScreen } from '../screens/records/editor/RecordEditorScreen';
-import { RecordFallbackScreen } from '../screens/records/RecordFallbackScreen';
 import { PHOTO_VIEWER_OPTIONS, STACK_OPTIONS } from './screenOptions';
 import type { DraftRoutes, RootScreenProps } from './types';
 
@@ -26,7 +26,7 @@ function getInitialRouteName(
 export function DraftNavigator({ route }: RootScreenProps<'Draft'>) {
   const { origin, source } = route.params;
   const draftQuery = useInitialDraft(route.key, origin);
-  if (!draftQuery.data) return <RecordFallbackScreen query={draftQuery} />;
+  if (!draftQuery.data) return <FallbackScreen subject="record" query={draftQuery} />;
 
   return (
     <DraftProvider origin={origin} initialDraft={draftQuery.data}>

@@ -3,11 +3,17 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { SCREEN_MARGIN, TAB_BAR_HEIGHT } from './metrics';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 335;
+const MIN_REGULAR_HEIGHT = 760;
 const MIN_BOTTOM_INSET = 12;
 
 /** True on a narrow screen or with large text, where side-by-side content stacks. */
 export function useIsStackedLayout(): boolean {
   return useSafeAreaFrame().width / useWindowDimensions().fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+}
+
+/** True where a screen's content and its buttons fit together only in a compact form. */
+export function useIsShortScreen(): boolean {
+  return useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
 }
 
 /** The distance that controls keep from the bottom edge. */

@@ -29,7 +29,11 @@ export function FieldFrame({ children, ...props }: PropsWithChildren<FieldFrameP
   useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className="gap-1.5">
-      <Typography aria-hidden variant="label" color={isFocused ? 'primary' : 'text-secondary'}>
+      <Typography
+        aria-hidden
+        variant="label"
+        color={isFocused && !error ? 'primary' : 'text-secondary'}
+      >
         {label}
       </Typography>
       <View

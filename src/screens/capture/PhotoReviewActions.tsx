@@ -14,7 +14,7 @@ import { formatCount } from '../../domain/text';
 import { useCanReadPhotos } from '../../hooks/useReadingAvailability';
 import { useAttachPhotos } from '../../hooks/useRecordMutations';
 import { useSingleSubmit } from '../../hooks/useWriteMutation';
-import { useIsShortScreen } from '../../theme/useIsShortScreen';
+import { useIsShortScreen } from '../../theme/layout';
 import { ReadOnlyBanner } from '../plans/ReadOnlyBanner';
 import { ReadingAvailabilityNote } from '../reading/ReadingAvailabilityNote';
 import { ReadWithAiButton } from '../reading/ReadWithAiButton';

@@ -18,6 +18,7 @@ export function StagingOverlay({ completedCount, totalCount }: StagingProgress) 
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={text}
       className="absolute inset-0 items-center justify-center bg-scrim"
     >

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import { Button } from '../../components/Button';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { useCanEdit } from '../../contexts/EntitlementContext';
 import { useTask } from '../../hooks/useTaskQueries';
 import type { RootScreenProps } from '../../navigation/types';
 import { TaskActions } from './TaskActions';
-import { TaskFallbackScreen } from './TaskFallbackScreen';
 import { TaskHistoryList } from './TaskHistoryList';
 import { TaskOverview } from './TaskOverview';
 import { getPrimaryActionLabel, usePrimaryTaskAction } from './usePrimaryTaskAction';
@@ -17,7 +17,7 @@ export function TaskDetailScreen({ route }: RootScreenProps<'TaskDetail'>) {
   const runPrimaryAction = usePrimaryTaskAction();
   const query = useTask(route.params.taskId);
   const task = query.data;
-  if (!task) return <TaskFallbackScreen query={query} />;
+  if (!task) return <FallbackScreen subject="task" query={query} />;
 
   return (
     <Screen>

@@ -1,14 +1,14 @@
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { useToday } from '../../contexts/TodayContext';
 import { createEmptyTaskValues, toTaskFormValues } from '../../domain/taskForm';
 import { useTask } from '../../hooks/useTaskQueries';
 import type { RootScreenProps } from '../../navigation/types';
 import { TaskEditor } from './TaskEditor';
-import { TaskFallbackScreen } from './TaskFallbackScreen';
 import { getTemplateValues } from './taskTemplates';
 
 function ExistingTaskEditor({ taskId, onSaved }: { taskId: string; onSaved: () => void }) {
   const query = useTask(taskId);
-  if (!query.data) return <TaskFallbackScreen query={query} />;
+  if (!query.data) return <FallbackScreen subject="task" query={query} />;
   return <TaskEditor taskId={taskId} values={toTaskFormValues(query.data)} onSaved={onSaved} />;
 }
 

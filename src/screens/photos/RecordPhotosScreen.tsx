@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { FallbackScreen } from '../../components/FallbackScreen';
 import { PhotoRoleChips } from '../../components/PhotoRoleChips';
 import { MenuItem } from '../../components/sheets/MenuSheet';
 import { Sheet } from '../../components/sheets/Sheet';
@@ -8,7 +9,6 @@ import { useCanEdit } from '../../contexts/EntitlementContext';
 import { useRemovePhoto, useSetPhotoRole } from '../../hooks/useRecordMutations';
 import { useRecordDetail } from '../../hooks/useRecordQueries';
 import type { RootScreenProps } from '../../navigation/types';
-import { RecordFallbackScreen } from '../records/RecordFallbackScreen';
 import { PhotoViewer } from './PhotoViewer';
 import { RemovePhotoSheet } from './RemovePhotoSheet';
 
@@ -19,7 +19,7 @@ export function RecordPhotosScreen({ navigation, route }: RootScreenProps<'Recor
   const { mutate: setPhotoRole } = useSetPhotoRole(recordId);
   const removal = useRemovePhoto(recordId);
   const [sheet, setSheet] = useState<{ type: 'options' | 'removal'; photoId: string } | null>(null);
-  if (!recordQuery.data) return <RecordFallbackScreen query={recordQuery} />;
+  if (!recordQuery.data) return <FallbackScreen subject="record" query={recordQuery} />;
 
   const { photos } = recordQuery.data;
   const photo = canEdit ? photos.find(({ id }) => id === sheet?.photoId) : undefined;

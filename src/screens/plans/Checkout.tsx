@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useEntitlement } from '../../contexts/EntitlementContext';
 import { useProducts } from '../../hooks/useBilling';
+import { useIsShortScreen } from '../../theme/layout';
 import { ProductChoices, ProductChoicesSkeleton } from './ProductChoices';
 import { StoreNotice } from './StoreNotice';
 import { StoreUnreachableView } from './StoreUnreachableView';
 import { TextLink } from './TextLink';
 import { useCheckout } from './useCheckout';
-import { useIsShortScreen } from './useIsShortScreen';
 
 /** The plans, their button and the legal links. Calls `onClose` after a purchase or a restore too. */
 export function Checkout({ onClose }: { onClose: () => void }) {

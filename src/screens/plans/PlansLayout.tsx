@@ -7,7 +7,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { RoofIllustration } from '../../components/artwork/RoofIllustration';
 import { IconButton } from '../../components/IconButton';
 import { Typography } from '../../components/Typography';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../../theme/layout';
 
 /** On a narrower screen, the `display` variant wraps the first launch title. */
 const MIN_DISPLAY_TITLE_WIDTH = 390;

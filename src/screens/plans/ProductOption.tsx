@@ -7,7 +7,7 @@ import { Typography } from '../../components/Typography';
 import { describeBilling } from '../../domain/planLabels';
 import { PLAN_NAMES, type Product } from '../../domain/product';
 import { joinParts } from '../../domain/text';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../../theme/layout';
 
 /** Above this text size, the price moves under the plan's name. */
 const MAX_INLINE_PRICE_FONT_SCALE = 1.3;

@@ -42,7 +42,8 @@ export function CategoriesScreen({ route }: RootScreenProps<'Categories'>) {
   const bottomInset = useBottomInset();
   const query = useCategoryUsage(type);
   const categories = query.data ?? [];
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [requestedSheet, setSheet] = useState<OpenSheet | null>(null);
+  const sheet = canEdit ? requestedSheet : null;
   const closeSheet = () => setSheet(null);
 
   function renderItem({ item: category, index }: ListRenderItemInfo<CategoryUsage>) {

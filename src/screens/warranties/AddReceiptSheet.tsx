@@ -5,6 +5,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { MenuItem } from '../../components/sheets/MenuSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Typography } from '../../components/Typography';
+import { useCanEdit } from '../../contexts/EntitlementContext';
 import { MAX_PHOTO_COUNT, type PhotoSource } from '../../domain/photo';
 import { useSetPhotoRole } from '../../hooks/useRecordMutations';
 import { useRecordDetail } from '../../hooks/useRecordQueries';
@@ -21,7 +22,8 @@ export function AddReceiptSheet({ recordId, onClose }: AddReceiptSheetProps) {
   const navigation = useNavigation();
   const query = useRecordDetail(recordId);
   const { mutate: setPhotoRole } = useSetPhotoRole(recordId);
-  if (query.isPending) return null;
+  const canEdit = useCanEdit();
+  if (!canEdit || query.isPending) return null;
   const photos = query.data?.photos ?? [];
 
   function captureReceipt(source: PhotoSource) {

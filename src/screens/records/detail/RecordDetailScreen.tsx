@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FallbackScreen } from '../../../components/FallbackScreen';
 import { NavigationBar } from '../../../components/NavigationBar';
 import { Screen, ScreenContent } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -10,7 +11,6 @@ import { useRecordDetail } from '../../../hooks/useRecordQueries';
 import type { RootScreenProps } from '../../../navigation/types';
 import { RecordTasks } from '../../maintenance/RecordTasks';
 import { CoverageSummary } from '../../warranties/CoverageSummary';
-import { RecordFallbackScreen } from '../RecordFallbackScreen';
 import { FactsCard } from './FactsCard';
 import { AddPhotoRow, PhotoGallery } from './PhotoGallery';
 import { ProofOfPurchaseCard } from './ProofOfPurchaseCard';
@@ -22,7 +22,7 @@ import { ServiceHistory } from './ServiceHistory';
 export function RecordDetailScreen({ navigation, route }: RootScreenProps<'RecordDetail'>) {
   const query = useRecordDetail(route.params.recordId);
   const record = query.data;
-  if (!record) return <RecordFallbackScreen query={query} />;
+  if (!record) return <FallbackScreen subject="record" query={query} />;
 
   const { warrantyExpires } = record;
   const isWarrantyFirst = route.params.emphasis === 'warranty' && warrantyExpires !== null;

@@ -8,7 +8,7 @@ import { PhotoRoleChips } from '../../../components/PhotoRoleChips';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { Typography } from '../../../components/Typography';
 import type { Photo } from '../../../domain/photo';
-import { useIsShortScreen } from '../../../theme/useIsShortScreen';
+import { useIsShortScreen } from '../../../theme/layout';
 import { useDraft } from '../../capture/DraftContext';
 import { ZoomButton } from '../../photos/ZoomButton';
 import { ReadingAvailabilityNote } from '../../reading/ReadingAvailabilityNote';

@@ -2,12 +2,11 @@ import { useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormLayout } from '../../../components/fields/FormLayout';
-import { InlineAlert } from '../../../components/InlineAlert';
 import { NavigationBar } from '../../../components/NavigationBar';
+import { SaveErrorAlert } from '../../../components/SaveErrorAlert';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useCanEdit } from '../../../contexts/EntitlementContext';
-import { getUserMessage } from '../../../domain/errors';
 import type { RecordFormValues } from '../../../domain/recordForm';
 import { useSaveRecord } from '../../../hooks/useRecordMutations';
 import { useSingleSubmit } from '../../../hooks/useWriteMutation';
@@ -39,16 +38,7 @@ function SaveButton() {
 
   return (
     <>
-      {mutation.isError && (
-        <InlineAlert
-          tone="danger"
-          title="Couldn’t save"
-          message={getUserMessage(
-            mutation.error,
-            'Everything you entered is still here. Try again.',
-          )}
-        />
-      )}
+      <SaveErrorAlert error={mutation.error} />
       <Button label="Save" isLoading={mutation.isPending} onPress={() => void saveDraft()} />
     </>
   );
