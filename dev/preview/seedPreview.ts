@@ -7,6 +7,7 @@ import { initializeApp } from '../../src/services/initializeApp';
 import { createEntitlement } from '../adapters/fakeBilling';
 import type { MemoryFileStore } from '../adapters/memoryFileStore';
 import { generateHousehold } from '../sample/generateHousehold';
+import { generateTasks } from '../sample/generateTasks';
 import { loadSampleHousehold } from '../sample/loadSampleHousehold';
 import { renderSvg } from './adapters/canvasImages';
 import { createPlanEntitlement } from './adapters/previewBilling';
@@ -28,6 +29,7 @@ export async function seedPreview(
     await database.execute(`PRAGMA user_version = ${DATABASE_VERSION + 1}`);
   } else if (data !== 'empty') {
     await generateHousehold(database, Number(data), toCalendarDate(now));
+    await generateTasks(database, Number(data), toCalendarDate(now));
   }
   await cacheEntitlement(dependencies, createPlanEntitlement(now));
   await updateSettings(database, {
