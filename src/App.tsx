@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import type { Adapters } from './adapters/Adapters';
@@ -15,6 +14,7 @@ import { createQueryClient } from './hooks/queryClient';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RenderErrorScreen, StartupErrorScreen } from './screens/startup/RecoveryScreens';
+import { ThemeProvider } from './theme/ThemeProvider';
 
 interface AppProps {
   adapters: Adapters;
@@ -46,16 +46,16 @@ function AppContent({ adapters }: AppProps) {
 /** The entry point supplies `adapters` and the safe area contexts. */
 export function App({ adapters }: AppProps) {
   const [queryClient] = useState(createQueryClient);
-  const isDark = useColorScheme() === 'dark';
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-        <QueryClientProvider client={queryClient}>
-          <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-            <AppContent adapters={adapters} />
-          </ErrorBoundary>
-        </QueryClientProvider>
+        <ThemeProvider>
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+              <AppContent adapters={adapters} />
+            </ErrorBoundary>
+          </QueryClientProvider>
+        </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -3,6 +3,9 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../theme/layout';
+import { BackgroundFade } from './BackgroundFade';
+
+const FOOTER_FADE_POSITION = { top: -14, height: 14 };
 
 /** The root of a screen: the background, clear of the status bar. */
 export function Screen({ children }: PropsWithChildren) {
@@ -40,6 +43,7 @@ export function ScreenFooter({ className, children }: PropsWithChildren<{ classN
       className={clsx('gap-2 bg-background px-gutter pt-3', className)}
       style={{ paddingBottom: bottomInset }}
     >
+      <BackgroundFade position={FOOTER_FADE_POSITION} />
       {children}
     </View>
   );

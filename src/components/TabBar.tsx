@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import Svg, { LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useColors } from '../theme/colors';
 import { useBottomInset } from '../theme/layout';
 import { ANIMATION_DURATION_MS, FLOATING_SHADOW, TAB_BAR_HEIGHT } from '../theme/metrics';
+import { BackgroundFade } from './BackgroundFade';
 import { Icon, type IconSource } from './Icon';
 import { Typography } from './Typography';
 
@@ -25,26 +24,6 @@ function SelectionIndicator({ layout: { x, width } }: { layout: LayoutRectangle 
   );
 }
 
-/** Fades out the rows that scroll beneath the bar. */
-function BottomFade({ height }: { height: number }) {
-  const { background } = useColors();
-  return (
-    <View
-      aria-hidden
-      className="absolute bottom-0 left-0 right-0"
-      style={{ height, pointerEvents: 'none' }}
-    >
-      <Svg width="100%" height="100%">
-        <LinearGradient id="bottomFade" x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={background} stopOpacity={0} />
-          <Stop offset={0.55} stopColor={background} />
-        </LinearGradient>
-        <Rect width="100%" height="100%" fill="url(#bottomFade)" />
-      </Svg>
-    </View>
-  );
-}
-
 interface TabBarProps {
   tabs: { label: string; icon: IconSource; onPress: () => void }[];
   selectedIndex: number;
@@ -58,7 +37,10 @@ export function TabBar({ tabs, selectedIndex }: TabBarProps) {
 
   return (
     <>
-      <BottomFade height={bottom + TAB_BAR_HEIGHT} />
+      <BackgroundFade
+        position={{ bottom: 0, height: bottom + TAB_BAR_HEIGHT }}
+        opaqueOffset={0.55}
+      />
       <View
         className="absolute left-3 right-3 rounded-full border border-border bg-surface p-1"
         style={[FLOATING_SHADOW, { bottom, height: TAB_BAR_HEIGHT }]}
@@ -79,7 +61,7 @@ export function TabBar({ tabs, selectedIndex }: TabBarProps) {
                 onLayout={({ nativeEvent: { layout } }) =>
                   setLayouts(current => ({ ...current, [index]: layout }))
                 }
-                className="grow items-center justify-center gap-0.5 rounded-full active:opacity-70"
+                className="min-w-12 grow items-center justify-center gap-0.5 rounded-full active:opacity-70"
               >
                 <Icon icon={icon} color={color} />
                 <Typography variant={labelVariant} color={color}>

@@ -35,8 +35,10 @@ export function getSortKey(text: string): string {
     .replace(/[\u0300-\u036F]/g, '');
 }
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  return NUMBER_FORMAT.format(value);
 }
 
 /** Formats a count with its noun, such as "1 day" or "2,831 days". */

@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
 import { useSettings } from '../hooks/useSettings';
 import { DraftRecoverySheet } from '../screens/capture/DraftRecoverySheet';
 import { SomethingBrokeScreen } from '../screens/home/SomethingBrokeScreen';
@@ -18,6 +17,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { RestoreScreen } from '../screens/settings/RestoreScreen';
 import { TermsScreen } from '../screens/settings/TermsScreen';
 import { useColors } from '../theme/colors';
+import { useIsDarkTheme } from '../theme/ThemeProvider';
 import { DraftNavigator } from './DraftNavigator';
 import { PHOTO_VIEWER_OPTIONS, STACK_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -26,7 +26,7 @@ import type { RootRoutes } from './types';
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 function useNavigationTheme(): Theme {
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
   const { background } = useColors();
   return useMemo(
     () => ({ ...baseTheme, colors: { ...baseTheme.colors, background } }),

@@ -1,5 +1,5 @@
-import { useColorScheme } from 'react-native';
 import palettes from './palettes.json';
+import { useIsDarkTheme } from './ThemeProvider';
 
 export type ColorName = keyof typeof palettes.light;
 
@@ -14,5 +14,5 @@ export function getToneColors(tone: Tone): { foreground: ColorName; background: 
 
 /** Returns the system theme's colors, for props that take no class name. */
 export function useColors(): Record<ColorName, string> {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return useIsDarkTheme() ? palettes.dark : palettes.light;
 }

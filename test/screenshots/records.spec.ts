@@ -44,6 +44,9 @@ test('record editor', async ({ app, captureScreen }) => {
   await app.selectOption('Room', 'New room…');
   await captureScreen('editor-room-sheet');
   await app.dismissSheet();
+  await app.pressButton(/^Purchase date,/);
+  await captureScreen('editor-date-sheet');
+  await app.dismissSheet();
   await app.pressButton(/^Currency,/);
   await captureScreen('editor-currency-sheet');
   await app.dismissSheet();
@@ -75,4 +78,22 @@ test('start-up errors', async ({ app, captureScreen }) => {
   await app.setOption('storage', 'failing');
   await app.reload();
   await captureScreen('startup-error');
+});
+
+test.describe(() => {
+  test.use({ expectedConsoleMessage: /Simulated render error/ });
+
+  test('render error', async ({ app, page, captureScreen }) => {
+    await app.launch();
+    await page.evaluate(() => {
+      Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+        get() {
+          throw new Error('Simulated render error');
+        },
+      });
+      document.querySelector<HTMLElement>('[role=tab][aria-label=Records]')?.click();
+    });
+    await app.getByRole('heading', 'Something went wrong').waitFor();
+    await captureScreen('render-error');
+  });
 });

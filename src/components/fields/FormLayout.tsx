@@ -45,7 +45,7 @@ export function FormLayout({ footer, children }: PropsWithChildren<{ footer: Rea
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottomInset - FOOTER_KEYBOARD_GAP }}>
-        <ScreenFooter className="border-t border-border">{footer}</ScreenFooter>
+        <ScreenFooter>{footer}</ScreenFooter>
       </KeyboardStickyView>
     </ScrollToInputContext>
   );

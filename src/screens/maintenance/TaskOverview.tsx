@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { DetailHeading } from '../../components/DetailHeading';
 import { LabeledValue } from '../../components/LabeledValue';
 import { RecordRow } from '../../components/RecordRow';
 import { Typography } from '../../components/Typography';
@@ -38,14 +39,7 @@ export function TaskOverview({ task }: { task: MaintenanceTask }) {
   const { data: record } = useRecordSummary(task.recordId);
   return (
     <>
-      <View>
-        <Typography variant="overline" color="text-secondary">
-          {formatInterval(task.interval)}
-        </Typography>
-        <Typography variant="display" role="heading">
-          {task.title}
-        </Typography>
-      </View>
+      <DetailHeading overline={formatInterval(task.interval)} title={task.title} />
       <DueSummary task={task} />
       <ReadOnlyBanner />
       {record && (

@@ -1,9 +1,8 @@
-import { View } from 'react-native';
+import { DetailHeading } from '../../../components/DetailHeading';
 import { FallbackScreen } from '../../../components/FallbackScreen';
 import { NavigationBar } from '../../../components/NavigationBar';
 import { Screen, ScreenContent } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { Typography } from '../../../components/Typography';
 import { getLastContractor } from '../../../domain/contractor';
 import { KIND_LABELS } from '../../../domain/recordLabels';
 import { joinParts } from '../../../domain/text';
@@ -42,14 +41,10 @@ export function RecordDetailScreen({ navigation, route }: RootScreenProps<'Recor
       </NavigationBar>
       <ScreenContent hasFooter={hasFooter}>
         {!isWarrantyFirst && gallery}
-        <View>
-          <Typography variant="overline" color="text-secondary">
-            {joinParts([KIND_LABELS[record.kind], record.roomName])}
-          </Typography>
-          <Typography variant="display" role="heading">
-            {record.title}
-          </Typography>
-        </View>
+        <DetailHeading
+          overline={joinParts([KIND_LABELS[record.kind], record.roomName])}
+          title={record.title}
+        />
         {isWarrantyFirst ? (
           <>
             <CoverageSummary startDate={record.eventDate} expires={warrantyExpires} />
