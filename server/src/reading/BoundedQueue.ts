@@ -17,15 +17,11 @@ export class BoundedQueue {
     this.semaphore = new Semaphore(concurrency);
   }
 
-  assertHasCapacity(): void {
+  /** Runs tasks in arrival order. Skips `task` and rejects if `signal` aborts before it starts. */
+  async runTask<Result>(task: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
     if (this.taskCount >= this.capacity) {
       throw new ServiceUnavailableException('The recognition queue is full. Retry shortly.');
     }
-  }
-
-  /** Runs tasks in arrival order. Skips `task` and rejects if `signal` aborts before it starts. */
-  async runTask<Result>(task: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
-    this.assertHasCapacity();
     this.taskCount++;
     try {
       return await this.semaphore.runExclusive(() => {

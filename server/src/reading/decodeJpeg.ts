@@ -18,19 +18,25 @@ function throwCorruptJpeg(): never {
   throw new UnprocessableEntityException('The JPEG is corrupt or truncated.');
 }
 
-/** Applies the EXIF orientation. The pixel limit is checked from the header, before decoding. */
-export async function decodeJpeg(jpeg: Buffer): Promise<RgbImage> {
+/** Reads only the header, so a refusal costs no decoding. */
+export async function validateJpegHeader(jpeg: Buffer): Promise<void> {
   if (!jpeg.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new UnsupportedMediaTypeException('The body is not a JPEG.');
   }
-  const pipeline = sharp(jpeg, { autoOrient: true, limitInputPixels: false });
-  const { width, height } = await pipeline.metadata().catch(throwCorruptJpeg);
+  const { width, height } = await sharp(jpeg, { limitInputPixels: false })
+    .metadata()
+    .catch(throwCorruptJpeg);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new PayloadTooLargeException(
       `The image is ${width} x ${height} pixels, which exceeds ${MAX_MEGAPIXELS} megapixels.`,
     );
   }
-  return renderImage(
-    pipeline.resize(MAX_EDGE_LENGTH, MAX_EDGE_LENGTH, { fit: 'inside', withoutEnlargement: true }),
-  ).catch(throwCorruptJpeg);
+}
+
+/** Applies the EXIF orientation. `jpeg` must have passed `validateJpegHeader`. */
+export function decodeJpeg(jpeg: Buffer): Promise<RgbImage> {
+  const pipeline = sharp(jpeg)
+    .autoOrient()
+    .resize(MAX_EDGE_LENGTH, MAX_EDGE_LENGTH, { fit: 'inside', withoutEnlargement: true });
+  return renderImage(pipeline).catch(throwCorruptJpeg);
 }

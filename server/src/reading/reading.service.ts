@@ -3,7 +3,7 @@ import type { ReadingField } from '../../../contracts/reading';
 import { extractFields } from '../extraction/extractFields';
 import { TEXT_RECOGNIZER, type TextRecognizer } from '../recognition/TextRecognizer';
 import { BoundedQueue } from './BoundedQueue';
-import { decodeJpeg } from './decodeJpeg';
+import { decodeJpeg, validateJpegHeader } from './decodeJpeg';
 import { filterFields } from './filterFields';
 
 @Injectable()
@@ -14,10 +14,9 @@ export class ReadingService {
   ) {}
 
   async readFields(jpeg: Buffer, locale: string, signal: AbortSignal): Promise<ReadingField[]> {
-    // A full queue costs no decoding, and a corrupt JPEG is refused without waiting in the queue.
-    this.queue.assertHasCapacity();
-    const image = await decodeJpeg(jpeg);
-    const lines = await this.queue.runTask(() => this.recognizer.recognizeText(image), signal);
+    await validateJpegHeader(jpeg);
+    const recognizePhoto = async () => this.recognizer.recognizeText(await decodeJpeg(jpeg));
+    const lines = await this.queue.runTask(recognizePhoto, signal);
     return filterFields(extractFields(lines, { locale, now: new Date() }));
   }
 }

@@ -18,6 +18,8 @@ function createPool<Task, Result>(workerPath: string, threadCount: number) {
     filename: require.resolve(workerPath),
     minThreads: threadCount,
     maxThreads: threadCount,
+    // A worker that blocks in Atomics.wait between tasks cannot run the finalizers of its tensors.
+    atomics: 'disabled',
   });
 }
 
