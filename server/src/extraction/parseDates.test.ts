@@ -16,6 +16,7 @@ it.each([
   ['M/d/yy h:mm a', 'monthFirst'],
   ['MM/dd/yyyyHH:mm', 'monthFirst'],
   ['HH:mm dd.MM.yyyy', 'dayFirst'],
+  ['dd/MM/yyyy-HH:mm', 'dayFirst'],
   ['dd-MM-yyHH:mm', 'dayFirst'],
 ])('parses any date printed as %s', (pattern, order) => {
   fc.assert(

@@ -13,7 +13,7 @@ const MONTH_NAME = `(?<month>${MONTHS.join('|')})(?:[A-Z]{0,3}(?:ARY|BER)|CH|IL|
 const DAY = /(?<day>\d\d?)(?:ST|ND|RD|TH)?/.source;
 const START = /(?<![\d#]|\d[/.-])/.source;
 /** The recognizer may drop the space between a date and its time. */
-const END = /(?=\d\d?:\d\d|(?![\d:]|[/.'-]\d))/.source;
+const END = /(?=-?\d\d?:\d\d|(?![\d:]|[/.'-]\d))/.source;
 /** The recognizer may put a space inside a year. */
 const FULL_YEAR = /(?<year>(?:19|20)\d ?\d|20 \d\d(?![\d:]))/.source;
 const SHORT_YEAR = /(?<year>(?!20 \d\d(?![\d:]))\d\d)/.source;

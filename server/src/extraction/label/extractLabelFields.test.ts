@@ -39,6 +39,10 @@ describe('model and serial', () => {
     expect(extractValues('MODEL HD-62\nK4471928').serial).toBe('K4471928');
   });
 
+  it('keeps a prefix that resembles a caption', () => {
+    expect(extractValues('SERIAL NO. SN-44719').serial).toBe('SN-44719');
+  });
+
   it('falls back to the catalog number', () => {
     expect(extractValues('CAT. NO.    TM3611').model).toBe('TM3611');
   });

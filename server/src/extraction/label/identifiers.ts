@@ -38,12 +38,15 @@ const IDENTIFIER_END = joinPatterns(
 /** Groups of characters. A group after the first has a digit, or else is too short to be a word. */
 const IDENTIFIER = /^[A-Z\d][A-Z\d./-]*(?: (?:[A-Z./-]*\d[A-Z\d./-]*|[A-Z-]{1,2}$))*/;
 const LEADING_WORD = /^[A-Z]{5,}\W* /;
+/** In "SN-44719", what resembles a caption is part of the value. */
+const HYPHENATED_PREFIX = /^[A-Z]{2,3}-/;
 
 const MIN_MODEL_LENGTH = 3;
 const MIN_SERIAL_LENGTH = 5;
 
 function parseIdentifier(text: string, minLength: number): string | undefined {
-  if ([MODEL_CAPTION, SERIAL_CAPTION].some(caption => text.search(caption) === 0)) return undefined;
+  const isCaption = [MODEL_CAPTION, SERIAL_CAPTION].some(caption => text.search(caption) === 0);
+  if (isCaption && !HYPHENATED_PREFIX.test(text)) return undefined;
 
   const [segment = ''] = text.toUpperCase().split(IDENTIFIER_END);
   const identifier = IDENTIFIER.exec(segment.trim())?.[0].replace(/\W+$/, '') ?? '';
