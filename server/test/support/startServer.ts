@@ -4,7 +4,13 @@ import path from 'node:path';
 import { READING_PATH } from '../../../contracts/reading';
 
 const ENTRY_PATH = path.join(__dirname, '../../dist/server/src/main.js');
-const DEFAULT_ENVIRONMENT = { HOST: '127.0.0.1', PORT: '0', RATE_LIMIT_PER_MINUTE: '10000' };
+const DEFAULT_ENVIRONMENT = {
+  HOST: '127.0.0.1',
+  PORT: '0',
+  RATE_LIMIT_PER_MINUTE: '10000',
+  // As in `npm run server`: glibc then returns freed image buffers to the system.
+  MALLOC_MMAP_THRESHOLD_: '131072',
+};
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
