@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
@@ -9,6 +9,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { GroupHeading } from '../../components/Section';
 import { Typography } from '../../components/Typography';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { VirtualList } from '../../components/VirtualList';
 import { useCanEdit } from '../../contexts/EntitlementContext';
 import type { ProblemMatch } from '../../domain/search/problemMatch';
 import { useProblemSearch } from '../../hooks/useProblemSearch';
@@ -70,7 +71,7 @@ export function ProblemResults({ searchText }: { searchText: string }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={matches}
       keyExtractor={match => match.id}
@@ -99,7 +100,6 @@ export function ProblemResults({ searchText }: { searchText: string }) {
           </Typography>
         ) : null
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { LargeTitleBar } from '../../components/NavigationBar';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GroupHeading } from '../../components/Section';
+import { VirtualList } from '../../components/VirtualList';
 import { useCanEdit } from '../../contexts/EntitlementContext';
 import { TASK_GROUP_LABELS } from '../../domain/taskLabels';
 import { useTabContentStyle } from '../../theme/layout';
@@ -74,7 +75,7 @@ export function MaintenanceScreen() {
           />
         )}
       </LargeTitleBar>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="task-list"
         data={items ?? []}
@@ -87,7 +88,6 @@ export function MaintenanceScreen() {
         }
         ListFooterComponent={ToastSpacer}
         onEndReached={list.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
       />
     </Screen>

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Section } from '../../components/Section';
 import { Typography } from '../../components/Typography';
+import { VirtualList } from '../../components/VirtualList';
 import { useCanEdit } from '../../contexts/EntitlementContext';
 import { useToast } from '../../contexts/ToastContext';
 import type { MaintenanceTask } from '../../domain/task';
@@ -44,7 +44,7 @@ export function TaskHistoryList({ task, header }: TaskHistoryListProps) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         testID="task-history"
         data={completions}
         keyExtractor={completion => completion.id}
@@ -73,7 +73,6 @@ export function TaskHistoryList({ task, header }: TaskHistoryListProps) {
         }
         ListFooterComponent={ToastSpacer}
         onEndReached={query.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       {isSheetOpen && (

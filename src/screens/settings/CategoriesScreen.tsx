@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,6 +14,7 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { MenuSheet } from '../../components/sheets/MenuSheet';
+import { VirtualList } from '../../components/VirtualList';
 import { useCanEdit } from '../../contexts/EntitlementContext';
 import type { CategoryType, CategoryUsage } from '../../domain/category';
 import { formatCount } from '../../domain/text';
@@ -64,7 +65,7 @@ export function CategoriesScreen({ route }: RootScreenProps<'Categories'>) {
   return (
     <Screen>
       <NavigationBar title={title} />
-      <FlashList
+      <VirtualList
         data={categories}
         keyExtractor={category => category.id}
         renderItem={renderItem}
@@ -76,7 +77,6 @@ export function CategoriesScreen({ route }: RootScreenProps<'Categories'>) {
             <QueryFallback query={query} subject={`your ${type}s`} />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}
       />
       {canEdit && (

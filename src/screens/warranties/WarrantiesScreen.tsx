@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { CardSegment } from '../../components/Card';
@@ -8,6 +8,7 @@ import { LargeTitleBar } from '../../components/NavigationBar';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { GroupHeading } from '../../components/Section';
+import { VirtualList } from '../../components/VirtualList';
 import { useToday } from '../../contexts/TodayContext';
 import { useWarrantyCounts, useWarrantyList } from '../../hooks/useWarranties';
 import { useTabContentStyle } from '../../theme/layout';
@@ -103,7 +104,7 @@ export function WarrantiesScreen() {
       <LargeTitleBar title="Warranties">
         <AddRecordButton />
       </LargeTitleBar>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="warranty-list"
         data={list.items}
@@ -122,7 +123,6 @@ export function WarrantiesScreen() {
           list.isIncomplete ? <QueryFallback query={list} subject="your warranties" /> : null
         }
         onEndReached={list.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
       />
       {receiptRecordId !== null && (

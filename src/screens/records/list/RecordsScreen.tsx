@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef } from 'react';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ import { LargeTitleBar } from '../../../components/NavigationBar';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { RecordRow } from '../../../components/RecordRow';
 import { Screen } from '../../../components/Screen';
+import { VirtualList } from '../../../components/VirtualList';
 import { useCanEdit } from '../../../contexts/EntitlementContext';
 import type { RecordListOptions, RecordSummary } from '../../../domain/record';
 import { formatCount } from '../../../domain/text';
@@ -81,7 +82,7 @@ export function RecordsScreen() {
           <RecordFilterBar options={options} onChange={changeOptions} />
         </View>
       ) : null}
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID="record-list"
         data={records}
@@ -99,7 +100,6 @@ export function RecordsScreen() {
           query.data ? emptyView : <QueryFallback query={query} subject="your records" />
         }
         onEndReached={query.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
