@@ -12,6 +12,7 @@ describe('model and serial', () => {
     ['as a type and a number', 'Typ HD-62    Nr. SN44719'],
     ['without spaces', 'MODELNO.HD-62\nSERIALNO.SN44719'],
     ['in English and French', 'MODEL NO./N° DE MODÈLE: HD-62\nSERIAL NO./NO. DE SÉRIE: SN44719'],
+    ['after a French code caption', 'Model Code/Codedumodèle: HD-62\nSerial No. SN44719'],
     ['in English and Spanish', 'MODEL/MODELO HD-62\nSERIAL/NUMERO DE SERIE SN44719'],
     ['below stacked translations', 'MODEL      SERIAL\nMODELE     SERIE\nHD-62      SN44719'],
   ])('finds them %s', (_, text) => {

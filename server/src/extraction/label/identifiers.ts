@@ -5,11 +5,12 @@ import { joinPatterns } from '../text';
 import { reconcileIdentifier } from './reconcileIdentifier';
 
 const NUMBER_WORD =
-  /(?:NUMBER|NAME\b|CODE\b|NUM[EÉ]RO|NUM\b|N[O0R]\b|NO(?=\d)|(?<=[A-Z])NO|N(?=\W+DE)|#)/.source;
+  /(?:NUMBER|NAME\b|CODE(?=\b|D[EU])|NUM[EÉ]RO|NUM\b|N[O0R]\b|NO(?=\d)|(?<=[A-Z])NO|N(?=\W+DE)|#)/
+    .source;
 
 /** Also consumes "No." and translations, as in "MODEL NO. / N° DE MODÈLE:". A slash may read as I. */
 function createCaption(word: RegExp, abbreviation: RegExp): RegExp {
-  const continuation = `\\W*(?:${NUMBER_WORD}|I?(?:N\\W?O?\\W*)?(?:DE ?)?(?:${word.source}))`;
+  const continuation = `\\W*(?:${NUMBER_WORD}|I?(?:N\\W?O?\\W*)?(?:D[EU] ?)?(?:${word.source}))`;
   return new RegExp(`(?:${word.source}|${abbreviation.source})(?:${continuation})*`, 'i');
 }
 

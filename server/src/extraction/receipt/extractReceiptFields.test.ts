@@ -111,6 +111,8 @@ describe('phone', () => {
 
 it.each([
   ['Labor   21.60', 'repair'],
+  ['Larkfield Plumbing LLC', 'repair'],
+  ['Larkfield Plumbing Supply LLC', 'receipt'],
   ['TAX INVOICE\nDRYWALL REPAIR KIT   21.60', 'receipt'],
   ['SATIN PAINT MP 6204   21.60', 'receipt'],
 ])('gives %j the kind %s', (text, expectedKind) => {

@@ -19,6 +19,9 @@ const RECEIPT_TERM = /INV[O0]ICE|^\W*(?:SALES ?)?RECEIPT|SUB.?TOTAL|CASHIER|WORK
 const PAYMENT_TERM = /\b(?:CASH|CARD|VISA|PAID|TICKET|VAT|TAX)\b|THANK ?YOU/i;
 const REPAIR_TERM =
   /\bLABOU?R\b|TECHNICIAN|DIAGNOS|SERVICE ?(?:CALL|DATE|INVOICE)|WORK ?(?:ORDER|PERFORMED)|CALL.?OUT|\bREPAIR(?:ED)?\b(?! ?KIT)|\bREPLACED\b/i;
+/** A business that is named after a trade performs work, unless it sells that trade's supplies. */
+const TRADE_NAME =
+  /(?:PLUMB|HEATING|HVAC|ELECTRICIAN|ROOFING|LOCKSMITH|HANDYMAN|CONTRACT[IO]|LANDSCAPING)(?!.*(?:SUPPL|MERCHANT|STORE|CENT))/i;
 
 function isReceipt(lines: TextLine[], amountRows: AmountRow[]): boolean {
   const hasTerm = (pattern: RegExp) => lines.some(({ text }) => pattern.test(text));
@@ -34,7 +37,7 @@ function appendNoun(subject: Candidate | undefined, noun: string): Candidate | u
 }
 
 function suggestKindAndTitle(lines: TextLine[], business: Candidate | undefined): Candidates {
-  return findMatchingLine(lines, REPAIR_TERM)
+  return findMatchingLine(lines, REPAIR_TERM) || TRADE_NAME.test(business?.value ?? '')
     ? {
         kind: { value: 'repair', confidence: 0.8 },
         title: appendNoun(findProductType(lines) ?? business, 'service'),
