@@ -5,9 +5,17 @@ import type { SqlConnection } from '../../src/adapters/Database';
 export function createWasmConnection(wasmDatabase: WasmDatabase): SqlConnection {
   return {
     async runStatement(sql, parameters) {
-      const rows = wasmDatabase.selectObjects(sql, parameters.length > 0 ? parameters : undefined);
-      // The library's rows have no prototype; op-sqlite returns plain objects.
-      return rows.map(row => ({ ...row }));
+      // The library's object rows have no prototype, and fetch the column names again for each row.
+      const columnNames: string[] = [];
+      const rows = wasmDatabase.exec(sql, {
+        bind: parameters,
+        columnNames,
+        rowMode: 'array',
+        returnValue: 'resultRows',
+      });
+      return rows.map(row =>
+        Object.fromEntries(columnNames.map((name, index) => [name, row[index]])),
+      );
     },
     close: () => undefined,
   };

@@ -10,4 +10,6 @@ export const searchSchema = [
     title, product, details, tokenize = 'trigram', columnsize = 0
   )`,
   'CREATE VIRTUAL TABLE record_search_terms USING fts5vocab (record_search, row)',
+  `CREATE INDEX linked_repairs ON records (row_id, parent_record_id)
+    WHERE parent_record_id IS NOT NULL`,
 ];
