@@ -1,6 +1,11 @@
 import type { SqlExecutor } from '../adapters/Database';
 import type { Photo } from '../domain/photo';
 
+/** Selects the thumbnail of the first photo of the table aliased as `record`. */
+export const THUMBNAIL_COLUMN = `(
+  SELECT thumbnail_path FROM photos WHERE photos.record_id = record.id ORDER BY sort_index LIMIT 1
+) AS thumbnailPath`;
+
 export function listPhotos(database: SqlExecutor, recordId: string): Promise<Photo[]> {
   return database.query<Photo>(
     `SELECT id, file_path AS filePath, thumbnail_path AS thumbnailPath, role, width, height,

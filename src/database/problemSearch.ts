@@ -4,6 +4,7 @@ import type { HomeRecord } from '../domain/record';
 import type { SearchClause } from '../domain/search/clause';
 import { createExcerptFinder } from '../domain/search/matchExcerpt';
 import type { ProblemMatch, ProblemSearchResult } from '../domain/search/problemMatch';
+import { THUMBNAIL_COLUMN } from './photos';
 import { SEARCHABLE_COLUMNS, SEARCHABLE_TABLES } from './searchIndex';
 import { planSearch } from './searchQuery';
 import { buildMatchesTable, MATCHED_RECORDS, RELEVANCE_ORDER } from './searchRanking';
@@ -29,8 +30,7 @@ function listCardRows(database: SqlExecutor, recordIds: string[]) {
     `SELECT record.id, ${SEARCHABLE_COLUMNS}, parent_record_id AS parentRecordId,
        contractor_phone AS contractorPhone, event_date AS eventDate,
        warranty_expires AS warrantyExpires,
-       (SELECT thumbnail_path FROM photos WHERE photos.record_id = record.id
-        ORDER BY sort_index LIMIT 1) AS thumbnailPath
+       ${THUMBNAIL_COLUMN}
      FROM ${SEARCHABLE_TABLES}
      WHERE record.id IN (SELECT value FROM json_each(?1))
        OR parent_record_id IN (SELECT value FROM json_each(?1))

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../adapters/Database';
 import type { RecordFilter, RecordListOptions, RecordSort, RecordSummary } from '../domain/record';
 import type { PageRange } from './paging';
+import { THUMBNAIL_COLUMN } from './photos';
 import { planSearch } from './searchQuery';
 import {
   buildMatchesTable,
@@ -18,8 +19,7 @@ const SORT_CLAUSES: Record<RecordSort, string> = {
 const SELECT_SUMMARIES = `
   SELECT record.id, kind, title, brand, model, cost_cents AS costCents, currency,
     contractor_name AS contractorName, rooms.name AS roomName, color_name AS colorName, sheen,
-    (SELECT thumbnail_path FROM photos WHERE photos.record_id = record.id
-     ORDER BY sort_index LIMIT 1) AS thumbnailPath
+    ${THUMBNAIL_COLUMN}
   FROM records AS record
   LEFT JOIN rooms ON rooms.id = record.room_id
   LEFT JOIN paint_details ON paint_details.record_id = record.id`;
